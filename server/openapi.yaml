@@ -428,10 +428,10 @@ paths:
                 allOf:
                   - $ref: '#/components/schemas/Export'
                   - type: object
-                    required: [credits, isFreeRepeat]
+                    required: [credits, wasCharged]
                     properties:
                       credits: { type: integer, minimum: 0 }
-                      isFreeRepeat: { type: boolean }
+                      wasCharged: { type: boolean, description: False for a free repeat. }
         default: { $ref: '#/components/responses/Problem' }
   /exports/files/{fileToken}:
     get:
@@ -1146,17 +1146,17 @@ components:
     Export:
       type: object
       required:
-        [id, format, fileUrl, fileName, memberName, altText, draft, createdAt, freeUntil, expiresAt]
+        [id, format, fileUrl, memberId, memberName, yearId, layout, altText, createdAt, expiresAt]
       properties:
         id: { type: string, format: uuid }
         format: { $ref: '#/components/schemas/ExportFormat' }
         fileUrl:
           type: string
           description: Changes when a free repeat is rendered again.
-        fileName: { type: string }
+        memberId: { type: integer }
         memberName: { type: string }
+        yearId: { type: string }
+        layout: { type: string, enum: [summary_card, category_bars, claim_list] }
         altText: { type: string }
-        draft: { $ref: '#/components/schemas/Draft' }
         createdAt: { type: string, format: date-time }
-        freeUntil: { type: string, format: date-time }
         expiresAt: { type: string, format: date-time }
