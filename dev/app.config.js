@@ -1,0 +1,3 @@
+const rootConfig = require('../app.config');
+
+module.exports = { ...rootConfig, platforms: [...rootConfig.platforms, 'web'] };

@@ -1,0 +1,16 @@
+import { CLOSING_COSTS_NOTE, formatPartYearLabel } from '../../common/wording';
+import { Notice } from './Notice';
+
+/** The part-year and closing-costs context that accompanies a member's amounts, if any applies. */
+export function MemberYearNotes({ member: { isPartYear, leftDuringYear, periods }, style }) {
+  if (!isPartYear && !leftDuringYear) return null;
+  return (
+    <Notice
+      variant="warning"
+      icon="time-outline"
+      title={isPartYear ? formatPartYearLabel(periods) : undefined}
+      message={leftDuringYear ? CLOSING_COSTS_NOTE : 'Not comparable with a full year.'}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function TrendSection() {
+  return null;
+}

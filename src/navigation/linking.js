@@ -1,0 +1,43 @@
+import { getStateFromPath } from '@react-navigation/native';
+import { CATEGORIES } from '../../common/categories';
+
+const MEMBER_PATH = 'members/:memberId([0-9]{1,9})';
+
+export const linking = {
+  prefixes: ['seatledger://'],
+  config: {
+    // A link opened from a cold start still has the main tabs to go back to.
+    initialRouteName: 'Main',
+    screens: {
+      Main: {
+        screens: {
+          Find: '',
+          Table: 'members',
+          Claims: 'claims',
+          Graphics: 'graphics',
+          About: 'about',
+        },
+      },
+      Matches: 'postcodes/:postcode',
+      Member: {
+        path: MEMBER_PATH,
+        parse: { memberId: Number },
+        screens: { Votes: 'votes', Interests: 'interests' },
+      },
+      Category: {
+        path: `${MEMBER_PATH}/:category(${CATEGORIES.join('|')})`,
+        parse: { memberId: Number },
+      },
+      Claim: 'claims/:claimId',
+      UnknownLink: '*',
+    },
+  },
+  getStateFromPath(path, config) {
+    try {
+      return getStateFromPath(path, config);
+    } catch {
+      // Malformed percent-encoding throws a URIError.
+      return getStateFromPath('unknown', config);
+    }
+  },
+};

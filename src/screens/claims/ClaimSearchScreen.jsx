@@ -1,0 +1,3 @@
+export function ClaimSearchScreen() {
+  return null;
+}

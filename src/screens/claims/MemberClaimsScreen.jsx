@@ -1,0 +1,3 @@
+export function MemberClaimsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GraphicsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function InterestsScreen() {
+  return null;
+}
