@@ -33,7 +33,7 @@ export function createRenderer({
     const signal = AbortSignal.timeout(timeoutMs);
     pendingCount += 1;
     try {
-      return Buffer.from(await pool.run({ graphicInput, format, timeoutMs }, { signal }));
+      return Buffer.from(await pool.run({ graphicInput, format }, { signal }));
     } catch (error) {
       if (!signal.aborted) throw error;
       throw new ServiceUnavailableError('render_timeout', `Rendering exceeded ${timeoutMs} ms.`);
