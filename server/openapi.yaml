@@ -33,6 +33,15 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/Health' }
         default: { $ref: '#/components/responses/Problem' }
+  /metrics:
+    get:
+      operationId: getMetrics
+      summary: Prometheus metrics. 404 unless METRICS_TOKEN is set; 401 without that bearer token.
+      responses:
+        '200':
+          description: The text exposition format.
+          content: { text/plain: { schema: { type: string } } }
+        default: { $ref: '#/components/responses/Problem' }
   /config:
     get:
       operationId: getConfig
@@ -67,6 +76,7 @@ paths:
       parameters:
         - name: postcode
           in: query
+          allowReserved: true
           required: true
           description: A whole postcode, in any case and spacing. Otherwise 400 `invalid_postcode`.
           schema: { type: string, maxLength: 32 }
@@ -97,6 +107,7 @@ paths:
       parameters:
         - name: q
           in: query
+          allowReserved: true
           required: true
           schema: { $ref: '#/components/schemas/SearchText' }
         - $ref: '#/components/parameters/Year'
@@ -473,12 +484,14 @@ components:
     ClaimWords:
       name: q
       in: query
-      description: Every word must match the claim's description or cost type.
+      description: Every word must match the claim's description or cost type, by prefix or stem.
+      allowReserved: true
       allowEmptyValue: true
       schema: { $ref: '#/components/schemas/SearchText' }
     CostType:
       name: costType
       in: query
+      allowReserved: true
       schema: { $ref: '#/components/schemas/SearchText' }
     ClaimStatus:
       name: status
@@ -765,6 +778,7 @@ components:
           amountPence,
           nationalRank,
           tieCount,
+          rankedMemberCount,
           typicalPence,
           typicalMemberCount,
           budgetState,
@@ -779,6 +793,7 @@ components:
         nationalRank: { type: [integer, 'null'] }
         tieCount:
           { type: [integer, 'null'], description: 'Members with this amount, this one included.' }
+        rankedMemberCount: { type: integer, description: Members ranked in this category. }
         typicalPence: { type: [integer, 'null'] }
         typicalMemberCount: { type: integer }
         budgetState:
@@ -919,6 +934,7 @@ components:
           date,
           costType,
           description,
+          shortDescription,
           supplier,
           amountPence,
           status,
@@ -940,6 +956,9 @@ components:
         date: { $ref: '#/components/schemas/Date', description: Can fall outside the year. }
         costType: { type: string }
         description: { type: [string, 'null'], description: '"[***]" is IPSA''s redaction.' }
+        shortDescription:
+          type: [string, 'null']
+          description: IPSA's short label, such as Electricity. Can equal `description`.
         supplier: { type: [string, 'null'], description: IPSA's files have no supplier column. }
         amountPence: { type: integer, description: Paid minus repaid. }
         status: { $ref: '#/components/schemas/ClaimStatus' }
@@ -958,11 +977,10 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/Claim' } }
     ClaimMatches:
       type: object
-      required: [claimCount, amountPence, matchedMemberCount, searchedMemberCount]
+      required: [claimCount, amountPence, searchedMemberCount]
       properties:
         claimCount: { type: integer }
         amountPence: { type: integer }
-        matchedMemberCount: { type: integer, description: Members with a matching claim. }
         searchedMemberCount:
           type: integer
           description: Members in scope with itemised claims loaded for the year, before filters.
@@ -1051,7 +1069,28 @@ components:
         sourceUrl: { type: string, description: The member's official voting record. }
     Interest:
       type: object
-      required: [id, parentId, category, summary, registeredDate, isPublishedDate]
+      required:
+        [
+          id,
+          parentId,
+          category,
+          categoryNumber,
+          summary,
+          registeredDate,
+          isPublishedDate,
+          updatedDate,
+          payerName,
+          description,
+          valuePence,
+          paymentType,
+          paymentRegularity,
+          isPaymentDonated,
+          hoursWorked,
+          hoursPeriod,
+          receivedDate,
+          startDate,
+          endDate,
+        ]
       properties:
         id: { type: integer }
         parentId:
@@ -1062,9 +1101,23 @@ components:
           $ref: '#/components/schemas/NullableDate'
           description: The published date when there is no registered date.
         isPublishedDate: { type: boolean, description: '`registeredDate` is the published date.' }
+        categoryNumber: { type: string, description: "The register's number, as in 1.1." }
+        updatedDate: { $ref: '#/components/schemas/NullableDate' }
+        payerName: { type: [string, 'null'], description: 'The employer, payer or donors.' }
+        description: { type: [string, 'null'], description: Detail that `summary` lacks. }
+        valuePence:
+          { type: [integer, 'null'], description: Per `paymentRegularity` if that is set. }
+        paymentType: { type: [string, 'null'], description: Monetary or In kind. }
+        paymentRegularity: { type: [string, 'null'], description: Such as Monthly. }
+        isPaymentDonated: { type: boolean }
+        hoursWorked: { type: [number, 'null'], description: Per `hoursPeriod` if that is set. }
+        hoursPeriod: { type: [string, 'null'], description: Such as Weekly. }
+        receivedDate: { $ref: '#/components/schemas/NullableDate' }
+        startDate: { $ref: '#/components/schemas/NullableDate' }
+        endDate: { $ref: '#/components/schemas/NullableDate' }
     InterestList:
       type: object
-      required: [items, emptyReason, registerDate, sourceUrl]
+      required: [items, emptyReason, registerDate, loadedCategories, sourceUrl]
       properties:
         items:
           type: array
@@ -1075,8 +1128,17 @@ components:
           enum: [former_member, not_loaded, none_listed, null]
           description: |
             Set when `items` is empty. `former_member`: not in the current register. `not_loaded`:
-            no register is loaded. `none_listed`: the loaded register has no entry for them.
+            no loaded register covers them. `none_listed`: the loaded categories have no entry.
         registerDate: { $ref: '#/components/schemas/NullableDate' }
+        loadedCategories:
+          type: array
+          description: The register's categories that are loaded. It has ten, numbered 1 to 10.
+          items:
+            type: object
+            required: [number, name]
+            properties:
+              number: { type: string }
+              name: { type: string }
         sourceUrl: { type: string, description: The member's official register page. }
 
     CrashReport:

@@ -1,9 +1,12 @@
 import 'dotenv/config';
 import pg from 'pg';
+import { createConnectionError } from '../src/database/availability.js';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** The development database. Release, test and benchmark databases are created beside it. */
 export const developmentDatabaseUrl =
-  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/seat_ledger';
+  process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/seat_ledger';
 
 /** Returns the address of `databaseName` on the PostgreSQL server of the development database. */
 export function getDatabaseUrl(databaseName) {
@@ -12,13 +15,35 @@ export function getDatabaseUrl(databaseName) {
   return url.href;
 }
 
-/** Runs `sql` on the `postgres` maintenance database, as CREATE and DROP DATABASE require. */
-export async function runMaintenanceQuery(sql, values) {
-  const client = new pg.Client(getDatabaseUrl('postgres'));
-  await client.connect();
+export function getDatabaseName(databaseUrl) {
+  return new URL(databaseUrl).pathname.slice(1);
+}
+
+/** Runs `use(client)` on the `postgres` database, as CREATE and DROP DATABASE require. */
+export async function withMaintenanceClient(use) {
+  const connectionString = getDatabaseUrl('postgres');
+  const client = new pg.Client({
+    connectionString,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  await client.connect().catch((error) => {
+    throw createConnectionError(connectionString, error);
+  });
   try {
-    return await client.query(sql, values);
+    return await use(client);
   } finally {
     await client.end();
+  }
+}
+
+export function runMaintenanceQuery(sql, values) {
+  return withMaintenanceClient((client) => client.query(sql, values));
+}
+
+export async function createDatabaseIfMissing(databaseUrl) {
+  const name = getDatabaseName(databaseUrl);
+  const existing = await runMaintenanceQuery('SELECT FROM pg_database WHERE datname = $1', [name]);
+  if (existing.rowCount === 0) {
+    await runMaintenanceQuery(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
   }
 }

@@ -15,6 +15,10 @@ export function createDatabase(databaseUrl, options = {}) {
   const database = new Sequelize(databaseUrl, {
     logging: false,
     define: { underscored: true, timestamps: false },
+    hooks: {
+      // Member search: at the default of 0.6, a surname with one missing letter does not match.
+      afterConnect: (connection) => connection.query('SET pg_trgm.word_similarity_threshold = 0.4'),
+    },
     ...options,
   });
   for (const { defineModel } of modelModules) defineModel(database);

@@ -1,0 +1,72 @@
+import { MEASURE_LABELS } from '../../../common/categories.js';
+import { createMoneyCell, formatCsv, formatCsvRows } from '../../../common/csv.js';
+import { formatMonth } from '../../../common/dates.js';
+import { formatCount } from '../../../common/money.js';
+import { CONTEXT_NOTE, IPSA_NAME } from '../../../common/wording.js';
+import { findClaims, getClaimPosition, resolveClaimList } from './queries.js';
+
+/** Rows per query. Other requests are served between two batches. */
+const BATCH_SIZE = 1000;
+
+const COLUMNS = {
+  'Financial year': (claim) => claim.yearId,
+  Date: (claim) => claim.date,
+  MP: (claim) => claim.memberName,
+  'Parliament ID': (claim) => claim.memberId,
+  Category: (claim) => MEASURE_LABELS[claim.category],
+  'Cost type': (claim) => claim.costType,
+  Description: (claim) => claim.description,
+  'Amount (£)': (claim) => createMoneyCell(claim.amountPence),
+  Status: (claim) => claim.status,
+  'Reason for status': (claim) => claim.statusReason,
+  'Claimed (£)': (claim) => createMoneyCell(claim.claimedPence),
+  'Paid (£)': (claim) => createMoneyCell(claim.paidPence),
+  'Repaid (£)': (claim) => createMoneyCell(claim.repaidPence),
+  Reference: (claim) => claim.reference,
+};
+
+function describeScope({ year, member, filters }) {
+  const { category, costType, status, q } = filters;
+  return [
+    member ? member.name : `${formatCount(year.claimMemberCount)} MPs with itemised claims`,
+    category && `category: ${MEASURE_LABELS[category]}`,
+    costType && `cost type: ${costType}`,
+    status && `status: ${status}`,
+    q && `words: ${q}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+function createHeaderRows(claimList) {
+  const { year } = claimList;
+  return [
+    [`Itemised claims, ${year.id}${year.hasAnnualTotals ? '' : ' (in progress)'}`],
+    [`Covers: ${describeScope(claimList)}`],
+    [`Source: ${IPSA_NAME}, ${formatMonth(year.releaseDate)}`],
+    [
+      'Amount is paid minus repaid. Itemised claims can add up to more or less than the annual ' +
+        `total, which is the official figure. ${CONTEXT_NOTE}.`,
+    ],
+    [],
+    Object.keys(COLUMNS),
+  ];
+}
+
+/** Returns `{ fileName, content }` for every row of the claim list that `parameters` describe. */
+export async function createClaimsCsv(database, parameters) {
+  const claimList = await resolveClaimList(database, parameters);
+  const { filters } = claimList;
+  const chunks = [Buffer.from(formatCsv(createHeaderRows(claimList)))];
+
+  let position = null;
+  do {
+    const claims = await findClaims(database, { filters, position, limit: BATCH_SIZE });
+    const rows = claims.map((claim) => Object.values(COLUMNS).map((getCell) => getCell(claim)));
+    chunks.push(Buffer.from(formatCsvRows(rows)));
+    position = claims.length === BATCH_SIZE ? getClaimPosition(claims.at(-1), filters.sort) : null;
+  } while (position);
+
+  const fileName = `claims-${filters.memberId ?? 'all-mps'}-${filters.yearId}.csv`;
+  return { fileName, content: Buffer.concat(chunks) };
+}

@@ -1,0 +1,129 @@
+import { z } from 'zod';
+import { selectRows } from '../database/selectRows.js';
+import { createPage, dateSchema, decodeCursor, integerSchema } from '../http/cursors.js';
+import { NotFoundError } from '../http/errors.js';
+import { getMember } from '../members/queries.js';
+import { getIpsaUrl } from '../sources/links.js';
+import { getYear } from '../years/queries.js';
+
+const PAGE_SIZE = 50;
+
+const DATE_KEY = { column: 'date', field: 'date', schema: dateSchema };
+const AMOUNT_KEY = { column: 'amount_pence', field: 'amountPence', schema: integerSchema };
+const SORTS = {
+  newest: { ...DATE_KEY, direction: 'DESC' },
+  oldest: { ...DATE_KEY, direction: 'ASC' },
+  largest: { ...AMOUNT_KEY, direction: 'DESC' },
+  smallest: { ...AMOUNT_KEY, direction: 'ASC' },
+};
+
+const FILTER_CONDITIONS = {
+  yearId: 'year_id = $yearId',
+  memberId: 'member_id = $memberId',
+  category: 'category = $category',
+  costType: 'lower(cost_type) = lower($costType)',
+  status: 'status = $status',
+  q: 'search_vector @@ build_claim_query($q)',
+};
+
+const SELECT_CLAIMS_SQL = `
+  SELECT id, member_id AS "memberId",
+    (SELECT name FROM members WHERE members.id = member_id) AS "memberName",
+    year_id AS "yearId", category, date, cost_type AS "costType", description,
+    short_description AS "shortDescription", amount_pence AS "amountPence", status,
+    status_reason AS "statusReason", claim_number AS reference, claimed_pence AS "claimedPence",
+    paid_pence AS "paidPence", not_paid_pence AS "notPaidPence", repaid_pence AS "repaidPence"
+  FROM claims
+  WHERE NOT is_aggregate`;
+
+function toClaim(row) {
+  const sourceUrl = getIpsaUrl(row.memberId, row.memberName);
+  return { ...row, supplier: null, published: true, sourceUrl };
+}
+
+function getFilterSql(filters) {
+  return Object.keys(FILTER_CONDITIONS)
+    .filter((name) => filters[name] !== undefined)
+    .map((name) => FILTER_CONDITIONS[name])
+    .join(' AND ');
+}
+
+/** Checks the year and member of a list request and returns them with its filters. */
+export async function resolveClaimList(database, parameters) {
+  const { yearId, memberId, category, costType, status, q = '', sort = 'newest' } = parameters;
+  const year = await getYear(database, { yearId });
+  const member = memberId ? await getMember(database, { memberId }) : null;
+  const words = q.trim() || undefined;
+  const filters = { yearId: year.id, memberId, category, costType, status, q: words, sort };
+  return { year, member, filters };
+}
+
+export function getClaimPosition(claim, sort) {
+  return [claim[SORTS[sort].field], claim.id];
+}
+
+/** Returns up to `limit` claims that follow `position`, or the first ones if it is null. */
+export async function findClaims(database, { filters, position, limit }) {
+  const { column, direction } = SORTS[filters.sort];
+  const operator = direction === 'DESC' ? '<' : '>';
+  const positionSql = position ? `AND (${column}, id) ${operator} ($sortValue, $claimId)` : '';
+  const rows = await selectRows(
+    database,
+    `${SELECT_CLAIMS_SQL} AND ${getFilterSql(filters)} ${positionSql}
+     ORDER BY ${column} ${direction}, id ${direction}
+     LIMIT $limit`,
+    { bind: { ...filters, sortValue: position?.[0], claimId: position?.[1], limit } },
+  );
+  return rows.map(toClaim);
+}
+
+async function sumMatches(database, filters) {
+  // claim_statistics has the sums for every combination of the other filters.
+  const sourceSql =
+    filters.memberId || filters.q
+      ? '(SELECT *, 1 AS claim_count FROM claims WHERE NOT is_aggregate) AS itemised_claims'
+      : 'claim_statistics';
+  const [sums] = await selectRows(
+    database,
+    `SELECT coalesce(sum(claim_count), 0) AS "claimCount",
+       coalesce(sum(amount_pence), 0)::bigint AS "amountPence"
+     FROM ${sourceSql}
+     WHERE ${getFilterSql(filters)}`,
+    { bind: filters },
+  );
+  return sums;
+}
+
+export async function listClaims(database, { cursor, ...parameters }) {
+  const { year, member, filters } = await resolveClaimList(database, parameters);
+  const positionSchema = z.tuple([SORTS[filters.sort].schema, z.string().regex(/^[\w-]+$/)]);
+  const position = decodeCursor(cursor, { listIdentity: filters, positionSchema });
+
+  const [claims, sums] = await Promise.all([
+    findClaims(database, { filters, position, limit: PAGE_SIZE + 1 }),
+    position ? null : sumMatches(database, filters),
+  ]);
+  const page = createPage(claims, {
+    pageSize: PAGE_SIZE,
+    listIdentity: filters,
+    getPosition: (claim) => getClaimPosition(claim, filters.sort),
+  });
+  const searchedMemberCount = member ? 1 : year.claimMemberCount;
+  return { ...page, matches: sums && { ...sums, searchedMemberCount } };
+}
+
+/** Returns the itemised claims of `claimIds` in that order, omitting those that do not exist. */
+export async function getClaimsByIds(database, { claimIds, transaction }) {
+  const rows = await selectRows(
+    database,
+    `${SELECT_CLAIMS_SQL} AND id = ANY($claimIds) ORDER BY array_position($claimIds, id)`,
+    { bind: { claimIds }, transaction },
+  );
+  return rows.map(toClaim);
+}
+
+export async function getClaim(database, { claimId }) {
+  const [claim] = await getClaimsByIds(database, { claimIds: [claimId] });
+  if (!claim) throw new NotFoundError('claim_not_found', 'No itemised claim has this id.');
+  return claim;
+}
