@@ -11,6 +11,7 @@ import { createPersistOptions, createQueryClient } from './api/queryClient';
 import { ToastHost } from './components/ToastHost';
 import { useCrashReporting } from './hooks/useCrashReporting';
 import { useIsStartupComplete } from './hooks/useIsStartupComplete';
+import { usePurchaseSync } from './hooks/usePurchases';
 import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/errors/CrashScreen';
 import { ServicesContext } from './services/ServicesContext';
@@ -22,6 +23,7 @@ SplashScreen.preventAutoHideAsync();
 function AppContent() {
   const isStartupComplete = useIsStartupComplete();
   const reportCrash = useCrashReporting();
+  usePurchaseSync();
   // After a crash the navigator starts at Home, not at the link that may have caused it.
   const [initialState, setInitialState] = useState();
 
