@@ -1,0 +1,89 @@
+import { createFinancialYear, overlapsYear } from '../financialYears.js';
+import { describeUnknownMember, ReleaseError } from '../ReleaseError.js';
+
+/** IPSA's files have a row for every member who sat; this much is tolerated and reported. */
+const MAX_MISSING_MEMBER_SHARE = 0.02;
+const MIN_MISMATCH_COUNT_FOR_WRONG_YEAR = 3;
+const FIRST_IPSA_START_YEAR = 2010;
+
+function getSittingMemberIds(memberships, year) {
+  const overlapping = memberships.filter((membership) => overlapsYear(membership, year));
+  return new Set(overlapping.map(({ memberId }) => memberId));
+}
+
+function countMismatches(firstIds, secondIds) {
+  const sharedCount = [...firstIds].filter((id) => secondIds.has(id)).length;
+  return firstIds.size + secondIds.size - 2 * sharedCount;
+}
+
+/**
+ * The file does not state its year. The members with a staffing budget identify it, because
+ * by-elections make each year's membership different.
+ */
+function assertYearMatches({ path, year }, totals, memberships) {
+  const budgeted = totals.filter(({ measures }) => measures.staffing.budgetState === 'capped');
+  const budgetedIds = new Set(budgeted.map(({ memberId }) => memberId));
+  const countYearMismatches = (anyYear) =>
+    countMismatches(budgetedIds, getSittingMemberIds(memberships, anyYear));
+  const mismatchCount = countYearMismatches(year);
+  if (budgetedIds.size === 0 || mismatchCount < MIN_MISMATCH_COUNT_FOR_WRONG_YEAR) return;
+
+  const [bestMatch] = Array.from({ length: 40 }, (_, offset) =>
+    createFinancialYear(FIRST_IPSA_START_YEAR + offset),
+  )
+    .map((candidate) => ({ id: candidate.id, mismatchCount: countYearMismatches(candidate) }))
+    .sort((first, second) => first.mismatchCount - second.mismatchCount);
+  if (bestMatch.mismatchCount * 2 < mismatchCount) {
+    throw new ReleaseError(
+      `the contents belong to ${bestMatch.id}, not ${year.id}: the members with a staffing budget ` +
+        `differ from those who sat in ${year.id} by ${mismatchCount}, and from those who sat in ` +
+        `${bestMatch.id} by ${bestMatch.mismatchCount}. Download the ${year.id} file again.`,
+      { path },
+    );
+  }
+}
+
+/** pID is IPSA's last column, so a download that stops inside it gives costs to another member. */
+function assertLastIdComplete(path, totals, missingIds, sittingIds) {
+  const { memberId, line } = totals.reduce((last, entry) =>
+    entry.line > last.line ? entry : last,
+  );
+  const fullId = missingIds.find((id) => String(id).startsWith(String(memberId)));
+  const hasSecondRow = totals.at(-1).memberId !== memberId;
+  if (fullId && (hasSecondRow || !sittingIds.has(memberId))) {
+    throw new ReleaseError(
+      `the file is truncated: the last pID is ${memberId}, and member ${fullId} has no row.`,
+      { path, line },
+    );
+  }
+}
+
+/** Checks a totals file against Parliament's data. Returns the ids of sitting members without a row. */
+export function checkAnnualTotals(file, totals, memberships) {
+  const { path, year } = file;
+  const sittingIds = getSittingMemberIds(memberships, year);
+  const publishedIds = new Set(totals.map(({ memberId }) => memberId));
+  const missingIds = [...sittingIds].filter((id) => !publishedIds.has(id));
+  assertLastIdComplete(path, totals, missingIds, sittingIds);
+
+  const knownIds = new Set(memberships.map(({ memberId }) => memberId));
+  const unknownEntry = totals.find(({ memberId }) => !knownIds.has(memberId));
+  if (unknownEntry) {
+    const { memberId, line } = unknownEntry;
+    throw new ReleaseError(describeUnknownMember(memberId), { path, line });
+  }
+  if (sittingIds.size === 0) {
+    throw new ReleaseError(`no member in Parliament's data sat in ${year.id}.`, { path });
+  }
+
+  assertYearMatches(file, totals, memberships);
+  if (missingIds.length > Math.ceil(sittingIds.size * MAX_MISSING_MEMBER_SHARE)) {
+    throw new ReleaseError(
+      `${missingIds.length} of the ${sittingIds.size} members who sat in ${year.id} have no row ` +
+        `(such as ${missingIds.slice(0, 3).join(', ')}). The file is truncated, filtered or from ` +
+        'another year. Download it again.',
+      { path },
+    );
+  }
+  return missingIds;
+}
