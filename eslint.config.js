@@ -26,7 +26,15 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['server/**', 'e2e/**', 'benchmark/**', 'scripts/**', '**/*.mjs', '**/*.config.js'],
+    files: [
+      'server/**',
+      'e2e/**',
+      'benchmark/**',
+      'scripts/**',
+      '**/*.mjs',
+      'dev/start.js',
+      '**/*.config.js',
+    ],
     languageOptions: { ecmaVersion: 'latest', globals: globals.node },
     rules: {
       // The plugin's resolver does not read package.json "exports"; Node reports these itself.

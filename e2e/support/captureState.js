@@ -12,6 +12,11 @@ const VIEWPORTS = [
   { width: 430, height: 932 },
 ];
 
+/** Keeps a held request loading for as long as its screenshots take. */
+function disableRequestTimeouts() {
+  Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} });
+}
+
 /** Approximates the phone's 200% text setting, which react-native-web does not implement. */
 function enlargeText() {
   const MAX_SCALED_FONT_SIZE = 36;
@@ -59,6 +64,7 @@ async function saveContactSheet(browser, stateName, imageTags) {
 export function captureState(stateName, arrange, { fullHeight } = {}) {
   test(stateName, async ({ app, page, server, browser }) => {
     await mkdir(outputDirectory, { recursive: true });
+    await page.addInitScript(disableRequestTimeouts);
     await arrange({ app, page, server });
     const imageTags = {};
     for (const colorScheme of COLOUR_SCHEMES) {
