@@ -16,14 +16,14 @@ const LONDON_COST_TYPES = ITEMISED_COST_TYPES.filter(
   ({ category }) => category !== 'Accommodation',
 );
 
-function createRow(member, year, claim) {
+function createRow({ member, constituencyName, year }, claim) {
   return [
     member.id,
     year.fileSuffix,
     formatCsvDate(claim.date),
     claim.claimNumber,
     member.name,
-    getIpsaConstituencyName(member, year),
+    constituencyName,
     claim.category,
     claim.costType,
     '',
@@ -96,7 +96,8 @@ function* generateRows(random, year, annualCosts, claimsPerYear) {
     if (member.id === MEMBERS.unusualClaims.id && year.id === YEARS.current) {
       claims.push(...listUnusualClaims());
     }
-    yield* claims.map((claim) => createRow(member, year, claim));
+    const constituencyName = getIpsaConstituencyName(member, year);
+    yield* claims.map((claim) => createRow({ member, constituencyName, year }, claim));
   }
 }
 
