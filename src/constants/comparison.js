@@ -1,0 +1,2 @@
+export const MIN_COMPARED_MEMBER_COUNT = 2;
+export const MAX_COMPARED_MEMBER_COUNT = 3;

@@ -1,0 +1,135 @@
+import { View } from 'react-native';
+import { CATEGORIES, MEASURE_LABELS } from '../../../common/categories';
+import { MEASURE_NOTES } from '../../../common/measureNotes';
+import { formatWholePounds, getShare } from '../../../common/money';
+import { formatQuantity } from '../../../common/wording';
+import { Card } from '../../components/Card';
+import { CategorySplitBar } from '../../components/costs/CategorySplitBar';
+import { describeTableRow } from '../../components/costs/describeTableRow';
+import { LabelledValue } from '../../components/costs/LabelledValue';
+import { ServiceNotes } from '../../components/costs/ServiceNotes';
+import { Icon } from '../../components/Icon';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { measureIcons, spacing } from '../../constants/theme';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+
+function MemberBar({ row, measure, table, scalePence }) {
+  const styles = useStyles();
+  const { colours } = useTheme();
+  const { value, rank, amountNotes, serviceNotes } = describeTableRow(row, measure, table);
+  const isTotal = measure === 'total';
+  const amountPence = row.amountsPence[measure];
+  const fraction = getShare(amountPence, scalePence) ?? 0;
+  // The total states the dates served; each category only recalls them.
+  const details = [rank, ...amountNotes, !isTotal && row.isPartYear && 'Part year'].filter(Boolean);
+  const notes = isTotal ? serviceNotes : [];
+  const label = [`${MEASURE_LABELS[measure]}: ${row.name}`, value, ...details, ...notes].join(', ');
+
+  return (
+    <View accessible role="img" aria-label={label} style={styles.bar}>
+      <LabelledValue label={row.name} value={value} />
+      {amountPence !== null &&
+        (isTotal ? (
+          <CategorySplitBar amountsPence={row.amountsPence} fraction={fraction} />
+        ) : (
+          <ProgressBar fraction={fraction} colour={colours.measures[measure].bar} />
+        ))}
+      {details.length > 0 && (
+        <Text variant="caption" tone="secondary">
+          {details.join(' · ')}
+        </Text>
+      )}
+      <ServiceNotes notes={notes} />
+    </View>
+  );
+}
+
+function TypicalBar({ measure, table, scalePence }) {
+  const styles = useStyles();
+  const { colours } = useTheme();
+  const typicalPence = table.typicalPence[measure];
+  if (typicalPence === null) return null;
+  const name = `Typical full year (${formatQuantity(table.typicalMemberCounts[measure], 'MP')})`;
+  const value = formatWholePounds(typicalPence);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${MEASURE_LABELS[measure]}: ${name}, ${value}`}
+      style={[styles.bar, styles.typicalBar]}
+    >
+      <LabelledValue variant="caption" tone="secondary" label={name} value={value} />
+      <ProgressBar
+        fraction={getShare(typicalPence, scalePence)}
+        colour={colours.outline}
+        height={4}
+      />
+    </View>
+  );
+}
+
+function CategoryLegend() {
+  const styles = useStyles();
+  const { colours } = useTheme();
+  return (
+    <View aria-hidden style={styles.legend}>
+      {CATEGORIES.map((category) => (
+        <View key={category} style={styles.titleRow}>
+          <View style={[styles.swatch, { backgroundColor: colours.measures[category].bar }]} />
+          <Text variant="caption" tone="secondary">
+            {MEASURE_LABELS[category]}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** One measure of `rows` and of the typical full year, on one scale and in the order given. */
+export function MeasureCard({ measure, rows, table }) {
+  const styles = useStyles();
+  const { fill, bar } = useTheme().colours.measures[measure];
+  const isTotal = measure === 'total';
+  const scalePence = Math.max(
+    table.typicalPence[measure] ?? 0,
+    ...rows.map((row) => row.amountsPence[measure] ?? 0),
+  );
+
+  return (
+    <Card fill={isTotal ? undefined : fill} style={styles.card}>
+      <View>
+        <View style={styles.titleRow}>
+          <Icon name={measureIcons[measure]} colour={isTotal ? undefined : bar} />
+          <Text role="heading" variant="heading" style={styles.title}>
+            {MEASURE_LABELS[measure]}
+          </Text>
+        </View>
+        <Text variant="caption" tone="secondary">
+          {MEASURE_NOTES[measure]}
+        </Text>
+      </View>
+      {rows.map((row) => (
+        <MemberBar
+          key={row.memberId}
+          row={row}
+          measure={measure}
+          table={table}
+          scalePence={scalePence}
+        />
+      ))}
+      {isTotal && <CategoryLegend />}
+      <TypicalBar measure={measure} table={table} scalePence={scalePence} />
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colours) => ({
+  card: { gap: spacing.md },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { flex: 1 },
+  bar: { gap: spacing.xs },
+  typicalBar: { paddingTop: 10, borderTopWidth: 1, borderTopColor: colours.track },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: 2 },
+  swatch: { width: 10, height: 10, borderRadius: 3 },
+}));
