@@ -37,3 +37,6 @@ export const THEMES = {
     rule: '#BFCCD2',
   },
 };
+
+/** A mid grey that is visible on the background of every theme, for the preview's watermark. */
+export const WATERMARK_COLOUR = '#7C8694';

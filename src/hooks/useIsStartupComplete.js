@@ -6,6 +6,8 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useIsRestoring } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
+import { useDraftStore } from '../stores/draftStore';
+import { useExportStore } from '../stores/exportStore';
 import { useRecentLookupStore } from '../stores/recentLookupStore';
 import { useYearStore } from '../stores/yearStore';
 
@@ -16,7 +18,7 @@ const FONTS = {
   Poppins_700Bold,
   ...Ionicons.font,
 };
-const PERSISTED_STORES = [useYearStore, useRecentLookupStore];
+const PERSISTED_STORES = [useYearStore, useRecentLookupStore, useDraftStore, useExportStore];
 
 /** True once fonts, saved responses and stored settings have loaded, or have failed to. */
 export function useIsStartupComplete() {
