@@ -18,9 +18,8 @@ export class RenderFailedError extends HttpError {
   }
 }
 
-/** Nobody receives this response; 499 marks the request in the logs, as in nginx. */
 export class ClientDisconnectedError extends HttpError {
   constructor() {
-    super(499, 'client_disconnected', 'The client disconnected. No credit was taken.');
+    super(408, 'client_disconnected', 'The client disconnected. No credit was taken.');
   }
 }
