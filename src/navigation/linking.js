@@ -28,6 +28,7 @@ export const linking = {
         path: `${MEMBER_PATH}/:category(${CATEGORIES.join('|')})`,
         parse: { memberId: Number },
       },
+      MemberClaims: { path: `${MEMBER_PATH}/claims`, parse: { memberId: Number } },
       Claim: 'claims/:claimId',
       UnknownLink: '*',
     },

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/Chip';
-import { EmptyState } from '../../components/EmptyState';
-import { spacing } from '../../constants/theme';
-import { useYear } from '../../hooks/useYears';
+import { Chip } from './Chip';
+import { EmptyState } from './EmptyState';
+import { spacing } from '../constants/theme';
+import { useYear } from '../hooks/useYears';
 
 export function NonMemberState({ profile: { name, yearId, totalPence, memberYearIds } }) {
   const { selectYear } = useYear();
