@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { MEASURE_LABELS } from '../../../common/categories';
+import { formatClaimDescription, formatClaimStatus } from '../../../common/claimWording';
 import { formatDate } from '../../../common/dates';
 import { formatPence } from '../../../common/money';
 import { spacing } from '../../constants/theme';
@@ -8,7 +9,6 @@ import { Badge } from '../Badge';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { formatClaimDescription, formatClaimStatus } from './claimWording';
 
 /**
  * One itemised claim, with its status unless it was simply paid. `hasMemberName` is for lists of

@@ -1,6 +1,6 @@
-import { formatPence } from '../../../common/money';
+import { formatPence } from './money.js';
 
-export const NO_DESCRIPTION = 'No description published';
+const NO_DESCRIPTION = 'No description published';
 
 /** The API's statuses, in sentence case. */
 export const STATUS_LABELS = {
