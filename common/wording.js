@@ -1,6 +1,6 @@
 // Context that accompanies a figure on screens, in graphics and in CSV files.
 
-import { formatMonth, formatPeriod } from './dates.js';
+import { formatDate, formatMonth, formatPeriod } from './dates.js';
 import { formatCount, formatWholePounds } from './money.js';
 
 export const SALARY_NOTE = 'Includes staff pay. This is not the MP’s salary.';
@@ -16,6 +16,11 @@ export function formatPartYearLabel(periods) {
 /** "MP since 7 May 2015", or "MP 1 May 1997 to 30 May 2024". Separate periods are all listed. */
 export function formatService(servicePeriods) {
   return `MP ${servicePeriods.map(formatPeriod).join(' and ')}`;
+}
+
+/** One membership, which runs from an election: "Elected 12 Dec 2019, sat until 30 May 2024". */
+export function formatMembership({ fromDate, toDate }) {
+  return `Elected ${formatDate(fromDate)}${toDate ? `, sat until ${formatDate(toDate)}` : ''}`;
 }
 
 /** "budget £35,930", "no fixed budget", "no budget" or "budget not published". */

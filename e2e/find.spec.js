@@ -35,10 +35,10 @@ test('a seat that changed hands lists every holder with their dates', async ({ a
   await app.searchPostcode(POSTCODES.capital);
 
   await expect(
-    app.getButton(new RegExp(`^${MEMBERS.capitalFormer.name}.* to 30 May 2024`)),
+    app.getButton(new RegExp(`^${MEMBERS.capitalFormer.name}.*until 30 May 2024`)),
   ).toBeVisible();
   await expect(
-    app.getButton(new RegExp(`^${MEMBERS.capitalCurrent.name}.*since 4 Jul 2024`)),
+    app.getButton(new RegExp(`^${MEMBERS.capitalCurrent.name}.*Elected 4 Jul 2024`)),
   ).toBeVisible();
 });
 

@@ -51,7 +51,7 @@ const darkColours = {
   selected: '#17311D',
   inverse: '#F2F4F7',
   onInverse: '#14181F',
-  brand: '#2E2907',
+  brand: '#28313D',
   onBrand: '#FFE65C',
   summary: '#0F3A43',
   warning: '#3A2F0C',

@@ -1,5 +1,11 @@
 import { useRef, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -15,6 +21,8 @@ import { NameResults } from './NameResults';
 import { PostcodeForm } from './PostcodeForm';
 import { RecentLookups } from './RecentLookups';
 
+const MIN_FULL_PLACEHOLDER_WIDTH = 350;
+
 export function FindScreen() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -23,6 +31,11 @@ export function FindScreen() {
   const [nameText, setNameText] = useState('');
   // A name search hides the postcode panel, which leaves room for results above the keyboard.
   const [isSearchingByName, setIsSearchingByName] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const idlePlaceholder =
+    width / fontScale < MIN_FULL_PLACEHOLDER_WIDTH
+      ? 'Or search by name'
+      : 'Or search by name or constituency';
 
   function cancelNameSearch() {
     Keyboard.dismiss();
@@ -56,9 +69,7 @@ export function FindScreen() {
             <SearchField
               ref={nameInputRef}
               label="Search by name or constituency"
-              placeholder={
-                isSearchingByName ? 'Name or constituency' : 'Or search by name or constituency'
-              }
+              placeholder={isSearchingByName ? 'Name or constituency' : idlePlaceholder}
               value={nameText}
               onChangeText={setNameText}
               onFocus={() => setIsSearchingByName(true)}

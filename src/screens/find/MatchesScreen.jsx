@@ -1,4 +1,4 @@
-import { formatService } from '../../../common/wording';
+import { formatMembership } from '../../../common/wording';
 import { MemberCard } from '../../components/MemberCard';
 import { QueryState } from '../../components/QueryState';
 import { Screen, ScreenScrollView } from '../../components/Screen';
@@ -26,7 +26,7 @@ function Memberships({ lookup }) {
         <MemberCard
           key={`${item.memberId}/${item.fromDate}`}
           member={item}
-          details={[item.constituency, item.party, formatService([item])]}
+          details={[item.constituency, item.party, formatMembership(item)]}
           onPress={() => openLookupResult(lookup, item)}
         />
       ))}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatService } from '../../../common/wording';
+import { formatMembership } from '../../../common/wording';
 import { MemberCard } from '../../components/MemberCard';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useLookup } from '../../hooks/useLookup';
@@ -28,7 +28,7 @@ export function OtherSeatHolders({ profile, postcode }) {
   return (
     <>
       {yearHolders.length > 0 && <SectionTitle title={`MP for ${postcode} in ${profile.yearId}`} />}
-      {yearHolders.map((holder) => renderMember(holder, formatService([holder])))}
+      {yearHolders.map((holder) => renderMember(holder, formatMembership(holder)))}
       {currentMember && currentMember.memberId !== profile.id && (
         <>
           <SectionTitle title="Current MP" />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatMonth } from '../../../common/dates';
 import { CONTEXT_NOTE, IPSA_NAME } from '../../../common/wording';
@@ -18,6 +19,8 @@ import { CategoryCard } from './CategoryCard';
 import { OtherSeatHolders } from './OtherSeatHolders';
 import { ProfileHeader } from './ProfileHeader';
 import { TotalCard } from './TotalCard';
+
+const NAME_SCROLL_OFFSET = 48;
 
 function CategoryBreakdown({ profile }) {
   const navigation = useNavigation();
@@ -105,6 +108,8 @@ function Profile({ profile, postcode }) {
 export function SpendingScreen({ memberId, postcode }) {
   const query = useMemberProfile(memberId);
   const navigation = useNavigation();
+  // The header takes over the name once it has scrolled away, so figures are never anonymous.
+  const [isNameHidden, setIsNameHidden] = useState(false);
   const notFound = {
     title: 'We couldn’t find that MP',
     message: 'The link may be mistyped. You can look by postcode, name or constituency.',
@@ -113,8 +118,18 @@ export function SpendingScreen({ memberId, postcode }) {
     ),
   };
   return (
-    <Screen hasBackButton action={<YearButton />} query={query}>
-      <ScreenScrollView>
+    <Screen
+      hasBackButton
+      title={isNameHidden ? query.data?.name : undefined}
+      action={<YearButton />}
+      query={query}
+    >
+      <ScreenScrollView
+        scrollEventThrottle={50}
+        onScroll={(event) =>
+          setIsNameHidden(event.nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)
+        }
+      >
         <QueryState
           query={query}
           skeleton={<SkeletonBlocks heights={[84, 164, 48, 88, 88, 88]} />}

@@ -85,8 +85,8 @@ export function TotalCard({ profile }) {
 }
 
 const useStyles = createThemedStyles((colours) => ({
-  card: { gap: 2, padding: spacing.lg },
-  notes: { marginTop: spacing.sm },
+  card: { gap: 2, paddingHorizontal: 10, paddingVertical: spacing.lg },
+  notes: { marginTop: spacing.sm, marginHorizontal: spacing.xs },
   statistics: {
     flexDirection: 'row',
     gap: spacing.sm,
