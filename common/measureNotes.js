@@ -3,8 +3,8 @@ import { SALARY_NOTE } from './wording.js';
 /** One factual line per measure about why members' amounts differ. */
 export const MEASURE_NOTES = {
   total: SALARY_NOTE,
-  staffing: 'Pay and related costs of the MP’s staff, not the MP’s salary.',
-  office: 'Includes constituency office rent, which varies by area.',
+  staffing: 'Staff pay and related costs, not the MP’s salary.',
+  office: 'Includes office rent, which varies by area.',
   accommodation: 'London-area MPs have no accommodation budget.',
   travel: 'Travel costs depend on distance from Westminster.',
   other: 'Includes the costs of closing an office after leaving.',

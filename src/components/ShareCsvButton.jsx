@@ -20,7 +20,10 @@ export function ShareCsvButton({ createFile }) {
   const { colours } = useTheme();
   const { sharing } = useServices();
   const { mutate: shareFile, isPending } = useMutation({
-    mutationFn: async () => sharing.shareCsv(await createFile()),
+    async mutationFn() {
+      const { fileName, content } = await createFile();
+      await sharing.shareText({ fileName, text: content });
+    },
     onError: (error) => showToast(describeFailure(error)),
   });
 

@@ -1,12 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { Text } from '../Text';
 
-/** A label with its value at the right. The value moves to its own line when both do not fit. */
+const MIN_LABEL_WIDTH = 84;
+
+/** A label that wraps beside its value. With large text, the value moves to its own line. */
 export function LabelledValue({ label, value, variant = 'label', tone, valueTone = tone, style }) {
+  const flexBasis = MIN_LABEL_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={[styles.row, style]}>
-      <Text variant={variant} tone={tone} style={styles.label}>
+      <Text variant={variant} tone={tone} style={[styles.label, { flexBasis }]}>
         {label}
       </Text>
       {value && (
@@ -22,8 +25,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  label: { flexShrink: 1 },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

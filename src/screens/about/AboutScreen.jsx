@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
+import { RestorePurchasesButton } from '../../components/purchases/RestorePurchasesButton';
 import { QueryState } from '../../components/QueryState';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -47,6 +48,13 @@ export function AboutScreen() {
             sections={PRIVACY_SECTIONS}
           />
         </ListCard>
+
+        <SectionTitle title="Purchases" />
+        <Text variant="small" tone="secondary">
+          Reading is free. If you bought exports on another phone or before reinstalling, restore
+          the ones you have left.
+        </Text>
+        <RestorePurchasesButton />
 
         <SectionTitle title="Official sources" />
         <QueryState query={sourcesQuery} skeleton={<SkeletonBlocks heights={[320, 200]} />}>

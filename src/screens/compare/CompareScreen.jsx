@@ -66,7 +66,7 @@ function Figures({ table, rows, onAdd }) {
         <MeasureCard key={measure} measure={measure} rows={rows} table={table} />
       ))}
       <Notice
-        message={`Source: ${IPSA_NAME}, ${formatMonth(table.releaseDate)}. ${CONTEXT_NOTE}: a higher or lower amount is not a measure of an MP’s work.`}
+        message={`A full bar is the highest amount of any MP. Source: ${IPSA_NAME}, ${formatMonth(table.releaseDate)}. ${CONTEXT_NOTE}: a higher or lower amount is not a measure of an MP’s work.`}
       />
     </>
   );

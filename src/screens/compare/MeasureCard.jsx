@@ -14,13 +14,13 @@ import { Text } from '../../components/Text';
 import { measureIcons, spacing } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 
-function MemberBar({ row, measure, table, scalePence }) {
+function MemberBar({ row, measure, table }) {
   const styles = useStyles();
   const { colours } = useTheme();
   const { value, rank, amountNotes, serviceNotes } = describeTableRow(row, measure, table);
   const isTotal = measure === 'total';
   const amountPence = row.amountsPence[measure];
-  const fraction = getShare(amountPence, scalePence) ?? 0;
+  const fraction = getShare(amountPence, table.measures[measure].maxPence) ?? 0;
   // The total states the dates served; each category only recalls them.
   const details = [rank, ...amountNotes, !isTotal && row.isPartYear && 'Part year'].filter(Boolean);
   const notes = isTotal ? serviceNotes : [];
@@ -37,7 +37,7 @@ function MemberBar({ row, measure, table, scalePence }) {
         ))}
       {details.length > 0 && (
         <Text variant="caption" tone="secondary">
-          {details.join(' · ')}
+          {details.join(amountNotes.length > 1 ? '\n' : ' · ')}
         </Text>
       )}
       <ServiceNotes notes={notes} />
@@ -45,7 +45,7 @@ function MemberBar({ row, measure, table, scalePence }) {
   );
 }
 
-function TypicalBar({ measure, table, scalePence }) {
+function TypicalBar({ measure, table }) {
   const styles = useStyles();
   const { colours } = useTheme();
   const typicalPence = table.typicalPence[measure];
@@ -61,7 +61,7 @@ function TypicalBar({ measure, table, scalePence }) {
     >
       <LabelledValue variant="caption" tone="secondary" label={name} value={value} />
       <ProgressBar
-        fraction={getShare(typicalPence, scalePence)}
+        fraction={getShare(typicalPence, table.measures[measure].maxPence)}
         colour={colours.outline}
         height={4}
       />
@@ -86,15 +86,14 @@ function CategoryLegend() {
   );
 }
 
-/** One measure of `rows` and of the typical full year, on one scale and in the order given. */
+/**
+ * One measure of `rows`, in the order given, and of the typical full year. The scale is national,
+ * so that the larger of two ordinary amounts does not fill its bar.
+ */
 export function MeasureCard({ measure, rows, table }) {
   const styles = useStyles();
   const { fill, bar } = useTheme().colours.measures[measure];
   const isTotal = measure === 'total';
-  const scalePence = Math.max(
-    table.typicalPence[measure] ?? 0,
-    ...rows.map((row) => row.amountsPence[measure] ?? 0),
-  );
 
   return (
     <Card fill={isTotal ? undefined : fill} style={styles.card}>
@@ -109,17 +108,11 @@ export function MeasureCard({ measure, rows, table }) {
           {MEASURE_NOTES[measure]}
         </Text>
       </View>
-      {rows.map((row) => (
-        <MemberBar
-          key={row.memberId}
-          row={row}
-          measure={measure}
-          table={table}
-          scalePence={scalePence}
-        />
-      ))}
       {isTotal && <CategoryLegend />}
-      <TypicalBar measure={measure} table={table} scalePence={scalePence} />
+      {rows.map((row) => (
+        <MemberBar key={row.memberId} row={row} measure={measure} table={table} />
+      ))}
+      <TypicalBar measure={measure} table={table} />
     </Card>
   );
 }

@@ -11,7 +11,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { OverviewSheet } from './OverviewSheet';
 
 function listStatistics({ overview, typicalPence }, measure) {
-  const scope = measure === 'total' ? 'all MPs' : MEASURE_LABELS[measure].toLowerCase();
+  const scope = measure === 'total' ? 'total, all MPs' : MEASURE_LABELS[measure].toLowerCase();
   return [
     { amountPence: overview.amountsPence[measure], format: formatCompactPounds, caption: scope },
     { amountPence: typicalPence[measure], format: formatWholePounds, caption: 'typical full year' },

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { formatMonth } from '../../../common/dates';
 import { formatPence, formatWholePounds } from '../../../common/money';
-import { CONTEXT_NOTE, formatQuantity, IPSA_NAME, SALARY_NOTE } from '../../../common/wording';
+import { CONTEXT_NOTE, formatQuantity, IPSA_NAME } from '../../../common/wording';
 import { Card } from '../../components/Card';
 import { LabelledValue } from '../../components/costs/LabelledValue';
 import { Notice } from '../../components/Notice';
@@ -54,7 +54,7 @@ export function OverviewSheet({ table, isVisible, onClose }) {
           {formatPence(overview.amountsPence.total)}
         </Text>
         <Text variant="caption" align="center">
-          {SALARY_NOTE} {describeCoverage(overview)}
+          Includes staff pay, but not MPs’ salaries. {describeCoverage(overview)}
         </Text>
       </Card>
 

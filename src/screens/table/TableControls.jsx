@@ -6,6 +6,9 @@ import { SearchField } from '../../components/SearchField';
 import { radii, spacing } from '../../constants/theme';
 import { describeSort } from './describeView';
 import { FilterSheet } from './FilterSheet';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
+
+const SEARCH_LABEL = 'Name or constituency';
 
 /** Pressing the selected chip reverses the order. */
 function SortChip({ measure, view, onChange }) {
@@ -34,6 +37,7 @@ function SortChip({ measure, view, onChange }) {
 /** The search field, the filter sheet's button and the sort order. They stay above the list. */
 export function TableControls({ table, view, matchCount, onChange }) {
   const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);
+  const isNarrow = useIsNarrowLayout();
   const filterCount = view.parties.length + Number(view.isFullYearOnly);
 
   function openFilterSheet() {
@@ -45,7 +49,8 @@ export function TableControls({ table, view, matchCount, onChange }) {
     <View style={styles.controls}>
       <View style={styles.searchRow}>
         <SearchField
-          label="Name or constituency"
+          label={SEARCH_LABEL}
+          placeholder={isNarrow ? 'Name or seat' : SEARCH_LABEL}
           value={view.searchText}
           onChangeText={(searchText) => onChange({ searchText })}
           style={styles.searchField}

@@ -11,9 +11,9 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { spacing } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
-const AVATAR_SIZE = 42;
-const MAX_PARTY_NAME_LENGTH = 12;
+const MAX_PARTY_NAME_LENGTH = 16;
 
 /** "6", "=104" for a shared rank, or a dash without one. */
 function formatShortRank(rank, tieCount) {
@@ -37,6 +37,8 @@ export const TableRow = memo(function TableRow({
 }) {
   const styles = useStyles();
   const { colours } = useTheme();
+  const isNarrow = useIsNarrowLayout();
+  const avatarSize = isNarrow ? 36 : 42;
   const { value, rank, amountNotes, serviceNotes } = describeTableRow(row, measure, table);
   const amountPence = row.amountsPence[measure];
   const party = row.party.length > MAX_PARTY_NAME_LENGTH ? row.partyAbbreviation : row.party;
@@ -51,7 +53,7 @@ export const TableRow = memo(function TableRow({
       style={styles.row}
     >
       {table.hasAnnualTotals && (
-        <View style={styles.rank}>
+        <View style={[styles.rank, { minHeight: avatarSize }]}>
           {isSelecting ? (
             <SelectionMark isSelected={isSelected} />
           ) : (
@@ -61,11 +63,11 @@ export const TableRow = memo(function TableRow({
           )}
         </View>
       )}
-      <Avatar member={row} size={AVATAR_SIZE} />
+      <Avatar member={row} size={avatarSize} />
       <View style={styles.details}>
         <View>
           <LabelledValue
-            variant="strong"
+            variant={isNarrow ? 'label' : 'strong'}
             label={row.name}
             value={value}
             valueTone={amountPence === null ? 'secondary' : 'text'}
@@ -83,7 +85,7 @@ export const TableRow = memo(function TableRow({
         )}
         {amountNotes.length > 0 && (
           <Text variant="caption" tone="secondary">
-            {amountNotes.join(' · ')}
+            {amountNotes.join('\n')}
           </Text>
         )}
         <ServiceNotes notes={serviceNotes} />
@@ -102,7 +104,6 @@ const useStyles = createThemedStyles((colours) => ({
   },
   rank: {
     minWidth: 42,
-    minHeight: AVATAR_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     marginLeft: -spacing.sm,

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { MEASURE_NOTES } from '../../../common/measureNotes';
-import { formatCount } from '../../../common/money';
+import { formatCount, formatWholePounds } from '../../../common/money';
 import { formatQuantity, formatTotalsDue } from '../../../common/wording';
 import { Chip } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
@@ -16,6 +16,21 @@ import { OverviewCard } from './OverviewCard';
 function describeRowCount(rowCount, memberCount) {
   const members = formatQuantity(memberCount, 'MP');
   return rowCount === memberCount ? members : `${formatCount(rowCount)} of ${members}`;
+}
+
+/** The context of the rows. Under a filter it replaces the overview's typical full year. */
+function listNotes(table, view, isFiltered) {
+  const filters = describeFilters({ ...view, searchText: '' });
+  const typicalPence = table.typicalPence[view.measure];
+  const hasNationalNotes = table.hasAnnualTotals && isFiltered;
+  return [
+    filters.length > 0 && `${filters.join(' · ')}.`,
+    table.hasAnnualTotals && MEASURE_NOTES[view.measure],
+    hasNationalNotes && 'Ranks are national.',
+    hasNationalNotes &&
+      typicalPence !== null &&
+      `Typical full year, all MPs: ${formatWholePounds(typicalPence)}.`,
+  ].filter(Boolean);
 }
 
 function InProgressNotice() {
@@ -34,14 +49,9 @@ function InProgressNotice() {
 export function TableSummary({ table, view, rows, isSelecting, onCompare }) {
   const isSampleData = useIsSampleData();
   const { hasAnnualTotals } = table;
-  const filters = describeFilters({ ...view, searchText: '' });
   const isFiltered = rows.length < table.items.length;
   const order = hasAnnualTotals ? describeDirection(view.isDescending) : 'by surname';
-  const notes = [
-    filters.length > 0 && `${filters.join(' · ')}.`,
-    hasAnnualTotals && isFiltered && 'Ranks are national.',
-    hasAnnualTotals && MEASURE_NOTES[view.measure],
-  ].filter(Boolean);
+  const notes = listNotes(table, view, isFiltered);
 
   return (
     <View style={styles.summary}>
