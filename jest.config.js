@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // These packages publish untranspiled ES modules and are not in jest-expo's own list.
-const esmPackages = ['@shopify/flash-list', 'react-error-boundary'];
+const esmPackages = ['@shopify/flash-list', 'react-error-boundary', 'react-native-chart-kit'];
 
 const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
