@@ -8,9 +8,9 @@ export function defineModel(database) {
       memberId: { type: DataTypes.INTEGER, primaryKey: true },
       /** Hash of the source file. */
       contentHash: DataTypes.TEXT,
-      /** 256 by 256 pixels. */
+      /** At most 256 pixels wide. */
       phoneJpeg: DataTypes.BLOB,
-      /** 512 by 512 pixels. */
+      /** At most 512 pixels wide. */
       graphicJpeg: DataTypes.BLOB,
     },
     { tableName: 'portraits' },

@@ -1,6 +1,7 @@
+import { dirname } from 'node:path';
 import { ReleaseError } from './ReleaseError.js';
 
-// Each loader checks its own files. These checks cover stored rows that a replaced part has orphaned.
+// Each loader checks its own files. These compare a replaced part with what was already stored.
 
 export async function assertCostsHaveMembers(writer, membersDirectory) {
   const [orphan] = await writer.query(`
@@ -25,5 +26,18 @@ export async function assertPostcodesHaveSeats(writer, constituenciesPath) {
     `seat ${orphan.ons_code} of the ${orphan.boundary_set} boundary set has postcodes in the ` +
       'database but is missing from this file. Download it again.',
     { path: constituenciesPath },
+  );
+}
+
+/** A small category is too few rows for the row count check to notice its file missing. */
+export function assertNoCategoryLost(register, previousRelease, interestPaths) {
+  const lostCategory = previousRelease?.interestCategories.find(
+    ({ number }) => !register.interestCategories.some((category) => category.number === number),
+  );
+  if (!lostCategory) return;
+  throw new ReleaseError(
+    `the file of category ${lostCategory.number} (${lostCategory.name}) is missing. ` +
+      'If the register no longer has it, import again with --allow-shrink.',
+    { path: dirname(interestPaths[0]) },
   );
 }

@@ -1,10 +1,10 @@
-import { dirname } from 'node:path';
+import { assertNoCategoryLost } from './consistencyChecks.js';
 import { rebuildDerivedRows } from './derived/rebuildDerivedRows.js';
 import { loadParts } from './loadParts.js';
 import { readManifest } from './parsers/manifest.js';
 import { listReleaseFiles } from './releaseDirectory.js';
 import { ReleaseError } from './ReleaseError.js';
-import { ReleaseWriter } from './ReleaseWriter.js';
+import { withReleaseWriter } from './releaseWriter.js';
 import { getYearSummaries } from './summary.js';
 
 const LOCK_NOT_AVAILABLE = '55P03';
@@ -20,16 +20,7 @@ async function acquireImportLock(writer) {
     if (error.original?.code !== LOCK_NOT_AVAILABLE) throw error;
     throw new ReleaseError('Another import is running on this database. Try again when it ends.');
   }
-}
-
-/** Lifts the limits that suit requests. JIT compilation costs more than it saves on these queries. */
-function configureBulkWork(writer) {
-  return writer.query(`
-    SET LOCAL lock_timeout = 0;
-    SET LOCAL statement_timeout = 0;
-    SET LOCAL idle_in_transaction_session_timeout = 0;
-    SET LOCAL work_mem = '64MB';
-    SET LOCAL jit = off`);
+  await writer.query('SET LOCAL lock_timeout = 0');
 }
 
 /** Refreshes planner statistics, and merges new index entries that each search would have to scan. */
@@ -50,28 +41,13 @@ function assertSameKind(manifest, previousRelease, releaseDirectory) {
   );
 }
 
-/** A small category is too few rows for the row count check to notice its file missing. */
-function assertNoCategoryLost(register, previousRelease, interestPaths) {
-  const lostCategory = previousRelease?.interestCategories.find(
-    ({ number }) => !register.interestCategories.some((category) => category.number === number),
-  );
-  if (!lostCategory) return;
-  throw new ReleaseError(
-    `the file of category ${lostCategory.number} (${lostCategory.name}) is missing. ` +
-      'If the register no longer has it, import again with --allow-shrink.',
-    { path: dirname(interestPaths[0]) },
-  );
-}
-
 async function writeRelease(writer, releaseDirectory, options) {
   const { Release } = writer.models;
   await acquireImportLock(writer);
-  await configureBulkWork(writer);
 
   const files = await listReleaseFiles(releaseDirectory);
-  const manifest = files.manifestPath
-    ? await readManifest(files.manifestPath)
-    : { isSample: false };
+  const [manifestPath] = files.manifestPaths;
+  const manifest = manifestPath ? await readManifest(manifestPath) : { isSample: false };
   const [previousRelease] = await writer.findAll(Release, {
     attributes: { exclude: ['id', 'importedAt'] },
     order: [['id', 'DESC']],
@@ -128,8 +104,7 @@ export async function importRelease(
   { isDryRun = false, allowShrink = false, shouldReloadAll = false, onProgress = () => {} } = {},
 ) {
   const options = { isDryRun, allowShrink, shouldReloadAll, onProgress };
-  return database.transaction(async (transaction) => {
-    const writer = new ReleaseWriter(database, transaction);
+  return withReleaseWriter(database, async (writer) => {
     await writer.query('SAVEPOINT before_import');
     const summary = await writeRelease(writer, releaseDirectory, options);
     if (isDryRun) await writer.query('ROLLBACK TO SAVEPOINT before_import');

@@ -1,6 +1,5 @@
 import { hash } from 'node:crypto';
 import { dirname } from 'node:path';
-import { formatCount } from '../../../common/money.js';
 import { assertCostsHaveMembers, assertPostcodesHaveSeats } from './consistencyChecks.js';
 import { loadAnnualTotals } from './loaders/annualTotals.js';
 import { loadClaims } from './loaders/claims.js';
@@ -9,104 +8,84 @@ import { loadDivisions } from './loaders/divisions.js';
 import { loadInterests } from './loaders/interests.js';
 import { getMemberIds, loadMembers } from './loaders/members.js';
 import { loadPortraits } from './loaders/portraits.js';
-import { loadPostcodes } from './loaders/postcodes.js';
-import { loadYears } from './loaders/years.js';
-import { hashFiles } from './releaseDirectory.js';
-import { ReleaseError } from './ReleaseError.js';
+import { loadPostcodes, readPostcodeSet } from './loaders/postcodes.js';
+import { assertYearsListed, loadYears } from './loaders/years.js';
+import { createPartLoader } from './partLoader.js';
 
-/** A part with under this share of the rows that it replaces is taken to be incomplete. */
-const MIN_ROW_COUNT_SHARE = 0.9;
-
-function assertNotShrunk(rowCount, storedRowCount, path) {
-  if (rowCount >= storedRowCount * MIN_ROW_COUNT_SHARE) return;
-  throw new ReleaseError(
-    `${formatCount(rowCount)} rows would replace ${formatCount(storedRowCount)}, far fewer rows. ` +
-      'If the download is complete, import again with --allow-shrink.',
-    { path },
-  );
-}
-
-async function assertYearsListed(writer, ipsaFiles) {
-  const years = await writer.findAll(writer.models.FinancialYear);
-  const file = ipsaFiles.find(({ year }) => !years.some(({ id }) => id === year.id));
-  if (!file) return;
-  throw new ReleaseError(
-    `year ${file.year.id} is not in release.json. Add it to "years" with its "releaseDate".`,
-    file,
-  );
-}
-
-/**
- * Loads each part of a release that is present and changed, in dependency order.
- * Returns one `{ name, isChanged, rowCount, ...counts }` per present part.
- */
-export async function loadParts(writer, files, manifest, options) {
-  const { ReleasePart } = writer.models;
-  const { allowShrink, shouldReloadAll, onProgress } = options;
-  const storedParts = await writer.findAll(ReleasePart);
-  const results = [];
-
-  async function loadPart(name, paths, load, { hashSuffix = '', canShrink = allowShrink } = {}) {
-    if (!paths[0]) return;
-    const stored = storedParts.find((part) => part.name === name);
-    const contentHash = (await hashFiles(paths)) + hashSuffix;
-    if (stored?.contentHash === contentHash && !shouldReloadAll) {
-      results.push({ name, isChanged: false, rowCount: stored.rowCount });
-      return;
-    }
-
-    onProgress(`Loading ${name}`);
-    const result = await load();
-    if (stored && !canShrink) {
-      const path = paths.length === 1 ? paths[0] : dirname(paths[0]);
-      assertNotShrunk(result.rowCount, stored.rowCount, path);
-    }
-    await writer.upsert(ReleasePart, { name, contentHash, rowCount: result.rowCount });
-    results.push({ name, isChanged: true, ...result });
-  }
-
-  const { manifestPath, constituenciesPath, memberPaths, portraitPaths } = files;
-  // release.json only adds and updates years, so a shorter list loses nothing.
-  await loadPart('years', [manifestPath], () => loadYears(writer, manifest.years), {
-    canShrink: true,
-  });
-  await assertYearsListed(writer, [...files.totalsFiles, ...files.claimsFiles]);
-  await loadPart('constituencies', [constituenciesPath], () =>
-    loadConstituencies(writer, constituenciesPath),
-  );
-  await loadPart('members', memberPaths, () => loadMembers(writer, memberPaths));
-  await loadPart('portraits', portraitPaths, () => loadPortraits(writer, portraitPaths, options));
-
+/** Loads the members, then every part that refers to them. */
+async function loadMemberParts(writer, files, { inspectPart, loadPart }, { shouldReloadAll }) {
+  const { memberPaths, portraitPaths, divisionPaths, interestPaths } = files;
+  const membersPart = await inspectPart('members', memberPaths);
+  await loadPart(membersPart, () => loadMembers(writer, memberPaths));
   const memberIds = await getMemberIds(writer);
+  const memberIdsHash = hash('sha256', [...memberIds].join()).slice(0, 16);
+  const options = { memberIds, memberIdsHash, shouldReloadAll };
+
+  await loadPart(await inspectPart('portraits', portraitPaths), () =>
+    loadPortraits(writer, portraitPaths, options),
+  );
   for (const file of files.totalsFiles) {
-    await loadPart(`totals/${file.year.id}`, [file.path], () => loadAnnualTotals(writer, file));
+    const part = await inspectPart(`totals/${file.year.id}`, [file.path]);
+    await loadPart(part, () => loadAnnualTotals(writer, file));
   }
   for (const file of files.claimsFiles) {
-    await loadPart(`claims/${file.year.id}`, [file.path], () =>
-      loadClaims(writer, file, { memberIds }),
-    );
+    const part = await inspectPart(`claims/${file.year.id}`, [file.path]);
+    await loadPart(part, () => loadClaims(writer, file, options));
   }
+  if (membersPart.isChanged) await assertCostsHaveMembers(writer, dirname(memberPaths[0]));
 
   // These two skip the rows of unknown members, so they load again when the member list changes.
-  const memberIdsHash = hash('sha256', [...memberIds].join()).slice(0, 16);
-  const memberOptions = { memberIds, memberIdsHash, shouldReloadAll };
-  for (const [name, paths, load] of [
-    ['divisions', files.divisionPaths, loadDivisions],
-    ['interests', files.interestPaths, loadInterests],
-  ]) {
-    await loadPart(name, paths, () => load(writer, paths, memberOptions), {
-      hashSuffix: memberIdsHash,
-    });
-  }
+  await loadPart(await inspectPart('divisions', divisionPaths, memberIdsHash), () =>
+    loadDivisions(writer, divisionPaths, options),
+  );
+  await loadPart(await inspectPart('interests', interestPaths, memberIdsHash), () =>
+    loadInterests(writer, interestPaths, options),
+  );
+}
 
-  for (const postcodeSet of files.postcodeSets) {
-    await loadPart(`postcodes/${postcodeSet.boundarySet}`, postcodeSet.paths, () =>
-      loadPostcodes(writer, postcodeSet),
-    );
+/** Postcodes are most of a release's bytes, so they are read while `loadOtherParts` runs. */
+async function loadPostcodeParts(writer, postcodeSets, { inspectPart, loadPart }, loadOtherParts) {
+  const seats = await writer.findAll(writer.models.Constituency);
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  const reads = [];
+  try {
+    for (const postcodeSet of postcodeSets) {
+      const { boundarySet, paths } = postcodeSet;
+      const part = await inspectPart(`postcodes/${boundarySet}`, paths);
+      const groupsPromise =
+        part.isChanged && readPostcodeSet(writer.database, postcodeSet, { seats, signal });
+      // allSettled handles a rejection now; awaiting groupsPromise below reports it.
+      const settledPromise = Promise.allSettled([groupsPromise]);
+      reads.push({ part, boundarySet, groupsPromise, settledPromise });
+    }
+    await loadOtherParts();
+    for (const { part, boundarySet, groupsPromise } of reads) {
+      await loadPart(part, async () => loadPostcodes(writer, boundarySet, await groupsPromise));
+    }
+  } finally {
+    abortController.abort();
+    await Promise.all(reads.map(({ settledPromise }) => settledPromise));
   }
+}
 
-  const isChanged = (name) => results.some((part) => part.name === name && part.isChanged);
-  if (isChanged('members')) await assertCostsHaveMembers(writer, dirname(memberPaths[0]));
-  if (isChanged('constituencies')) await assertPostcodesHaveSeats(writer, constituenciesPath);
-  return results;
+/** Loads each part of a release that is present and changed. Returns one result per present part. */
+export async function loadParts(writer, files, manifest, options) {
+  const partLoader = await createPartLoader(writer, options);
+  const { inspectPart, loadPart } = partLoader;
+
+  // release.json only adds and updates years, so a shorter list loses nothing.
+  const yearsPart = await inspectPart('years', files.manifestPaths);
+  await loadPart(yearsPart, () => loadYears(writer, manifest.years), { canShrink: true });
+  await assertYearsListed(writer, [...files.totalsFiles, ...files.claimsFiles]);
+
+  const [constituenciesPath] = files.constituencyPaths;
+  const constituenciesPart = await inspectPart('constituencies', files.constituencyPaths);
+  await loadPart(constituenciesPart, () => loadConstituencies(writer, constituenciesPath));
+
+  await loadPostcodeParts(writer, files.postcodeSets, partLoader, () =>
+    loadMemberParts(writer, files, partLoader, options),
+  );
+  if (constituenciesPart.isChanged) await assertPostcodesHaveSeats(writer, constituenciesPath);
+  return partLoader.results;
 }

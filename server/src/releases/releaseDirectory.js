@@ -42,7 +42,7 @@ function describeIpsaFile(path) {
   return { path, year, isTotals: prefix.toLowerCase() === 'totalspend' };
 }
 
-/** Lists the files of a release by part. An absent part is undefined or an empty list. */
+/** Lists the files of a release by part. An absent part is an empty list. */
 export async function listReleaseFiles(releaseDirectory) {
   const ignoredPaths = [];
   async function listMatchingPaths(subdirectory, fileNamePattern) {
@@ -50,14 +50,14 @@ export async function listReleaseFiles(releaseDirectory) {
     ignoredPaths.push(...paths.filter((path) => !fileNamePattern.test(basename(path))));
     return paths.filter((path) => fileNamePattern.test(basename(path)));
   }
-  const findPath = (paths, fileName) => paths.find((path) => basename(path) === fileName);
+  const filterByName = (paths, fileName) => paths.filter((path) => basename(path) === fileName);
 
   const rootPaths = await listMatchingPaths('.', /^(release\.json|ipsa|parliament|postcodes)$/);
   const parliamentPaths = await listMatchingPaths(
     'parliament',
     /^(constituencies\.csv|members|divisions|interests|portraits|downloadState\.json|DOWNLOAD_IN_PROGRESS)$/,
   );
-  const markerPath = findPath(parliamentPaths, 'DOWNLOAD_IN_PROGRESS');
+  const [markerPath] = filterByName(parliamentPaths, 'DOWNLOAD_IN_PROGRESS');
   if (markerPath) {
     throw new ReleaseError('the download is incomplete. Run download-release again to finish it.', {
       path: markerPath,
@@ -73,8 +73,8 @@ export async function listReleaseFiles(releaseDirectory) {
   }
 
   const files = {
-    manifestPath: findPath(rootPaths, 'release.json'),
-    constituenciesPath: findPath(parliamentPaths, 'constituencies.csv'),
+    manifestPaths: filterByName(rootPaths, 'release.json'),
+    constituencyPaths: filterByName(parliamentPaths, 'constituencies.csv'),
     memberPaths: await listMatchingPaths('parliament/members', /\.json$/i),
     portraitPaths: await listMatchingPaths('parliament/portraits', /^[1-9]\d{0,8}\.jpg$/),
     divisionPaths: await listMatchingPaths('parliament/divisions', /^[1-9]\d{0,8}\.json$/),
@@ -83,7 +83,7 @@ export async function listReleaseFiles(releaseDirectory) {
     claimsFiles: ipsaFiles.filter(({ isTotals }) => !isTotals),
     postcodeSets,
   };
-  if (!Object.values(files).some((part) => part?.length > 0)) {
+  if (!Object.values(files).some((part) => part.length > 0)) {
     throw new ReleaseError(
       'no release files found. Expected a directory with release.json, ipsa/, parliament/ or postcodes/.',
       { path: releaseDirectory },

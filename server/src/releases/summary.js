@@ -16,7 +16,7 @@ const COUNT_LABELS = {
   addedCount: 'added',
   removedCount: 'removed',
   revisedCount: 'revised',
-  unknownMemberRowCount: 'rows of unknown members skipped',
+  unknownMemberRowCount: 'skipped (unknown member)',
 };
 
 /** The figures of every stored year, for the operator to compare with IPSA's own. */

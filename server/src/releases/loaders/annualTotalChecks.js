@@ -4,7 +4,12 @@ import { describeUnknownMember, ReleaseError } from '../ReleaseError.js';
 /** IPSA's files have a row for every member who sat; this much is tolerated and reported. */
 const MAX_MISSING_MEMBER_SHARE = 0.02;
 const MIN_MISMATCH_COUNT_FOR_WRONG_YEAR = 3;
-const FIRST_IPSA_START_YEAR = 2010;
+
+/** -1, 1, -2, 2 and so on, so that of two years that match equally well the nearer is named. */
+const CANDIDATE_YEAR_OFFSETS = Array.from({ length: 20 }, (_, index) => [
+  -index - 1,
+  index + 1,
+]).flat();
 
 function getSittingMemberIds(memberships, year) {
   const overlapping = memberships.filter((membership) => overlapsYear(membership, year));
@@ -28,8 +33,9 @@ function assertYearMatches({ path, year }, totals, memberships) {
   const mismatchCount = countYearMismatches(year);
   if (budgetedIds.size === 0 || mismatchCount < MIN_MISMATCH_COUNT_FOR_WRONG_YEAR) return;
 
-  const [bestMatch] = Array.from({ length: 40 }, (_, offset) =>
-    createFinancialYear(FIRST_IPSA_START_YEAR + offset),
+  const startYear = parseInt(year.id, 10);
+  const [bestMatch] = CANDIDATE_YEAR_OFFSETS.map((offset) =>
+    createFinancialYear(startYear + offset),
   )
     .map((candidate) => ({ id: candidate.id, mismatchCount: countYearMismatches(candidate) }))
     .sort((first, second) => first.mismatchCount - second.mismatchCount);

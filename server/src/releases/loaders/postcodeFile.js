@@ -37,15 +37,16 @@ function getSeatColumnName(header, boundarySet) {
 }
 
 /** COPY rejects an empty line, so each becomes a row of empty cells, which keeps line numbers. */
-async function* fillEmptyLines(header) {
+async function* fillEmptyLines(header, signal) {
   const emptyRow = `${header.delimiter.repeat(header.names.length - 1)}\n`;
   for await (const chunk of readCsvText(header)) {
+    signal.throwIfAborted();
     yield chunk.replace(/^[ \t,;]*\n/gm, emptyRow);
   }
 }
 
 /** PostgreSQL parses the CSV: an ONS file is 1.4 GB, and COPY reads it many times faster. */
-async function copyFile(writer, header, seatColumnName) {
+async function copyFile(writer, header, seatColumnName, signal) {
   // COPY cannot skip a column, but the type "char" keeps only its first byte.
   const columns = header.names.map((_, index) => `unused_${index} "char"`);
   columns[header.getIndex('pcds')] = 'postcode text COLLATE "C"';
@@ -57,7 +58,7 @@ async function copyFile(writer, header, seatColumnName) {
   try {
     await writer.copyText(
       `COPY postcode_file FROM STDIN (FORMAT csv, HEADER, DELIMITER '${header.delimiter}')`,
-      fillEmptyLines(header),
+      fillEmptyLines(header, signal),
     );
   } catch (error) {
     if (error.code !== BAD_COPY_FILE_FORMAT) throw error;
@@ -71,12 +72,12 @@ async function copyFile(writer, header, seatColumnName) {
 }
 
 /**
- * Reads one ONS file as groups `{ sector, onsCode, unitList }`, where `unitList` is "AA,AB,...".
+ * Reads one ONS file as groups `{ path, sector, onsCode, unitList }`, where `unitList` is "AA,AB,...".
  * `seatCodes` holds the ONS codes of `boundarySet`.
  */
-export async function readPostcodeGroups(writer, path, { boundarySet, seatCodes }) {
+export async function readPostcodeGroups(writer, path, { boundarySet, seatCodes, signal }) {
   const header = await readCsvHeader(path, 'pcds');
-  await copyFile(writer, header, getSeatColumnName(header, boundarySet));
+  await copyFile(writer, header, getSeatColumnName(header, boundarySet), signal);
 
   async function createGroupError({ sector, seat }, describePostcode) {
     const [row] = await writer.query(FIND_ROW_SQL, [sector, seat]);
@@ -103,6 +104,7 @@ export async function readPostcodeGroups(writer, path, { boundarySet, seatCodes 
       );
     }
     groups.push({
+      path,
       sector: `${sector.slice(0, -1)} ${sector.at(-1)}`,
       onsCode: NO_SEAT_CODES.has(seatCode) ? null : seatCode,
       unitList,

@@ -3,6 +3,7 @@ import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { ReleaseError } from '../ReleaseError.js';
 
+const CHUNK_SIZE = 256 * 1024;
 const MAX_LINE_LENGTH = 5_000_000;
 const NOT_UTF8_REASON = 'the file is not UTF-8 text. In a spreadsheet, save it as "CSV UTF-8".';
 
@@ -14,9 +15,11 @@ export function countLineBreaks(text) {
 
 async function* readBytes(path) {
   try {
-    const fileStream = createReadStream(path);
+    const fileStream = createReadStream(path, { highWaterMark: CHUNK_SIZE });
     // pipeline forwards an error of either stream to the one that is iterated.
-    yield* /\.gz$/i.test(path) ? pipeline(fileStream, createGunzip(), () => {}) : fileStream;
+    yield* /\.gz$/i.test(path)
+      ? pipeline(fileStream, createGunzip({ chunkSize: CHUNK_SIZE }), () => {})
+      : fileStream;
   } catch (error) {
     const reason = error.code?.startsWith('Z_')
       ? `the gzip data is truncated or corrupt (${error.message}). Download the file again.`
@@ -33,6 +36,7 @@ export async function* readTextChunks(path) {
   const decoder = new TextDecoder('utf-8', { fatal: true });
   let line = 1;
   let pendingText = '';
+  let isLeadingText = true;
 
   function createError(reason, precedingText = '') {
     return new ReleaseError(reason, { path, line: line + countLineBreaks(precedingText) });
@@ -40,10 +44,11 @@ export async function* readTextChunks(path) {
 
   function normalizeLines(rawText) {
     const text = (line === 1 ? rawText.replace(/^\uFEFF+/, '') : rawText).replace(/\r\n?/g, '\n');
-    if (line === 1 && /^\s*<(!doctype|html|head|body|\?xml)/i.test(text)) {
+    if (isLeadingText && /^\s*<(!doctype|html|head|body|\?xml)/i.test(text)) {
       throw createError('this is an HTML page, not data. Download the file again.');
     }
     if (text.includes('\0')) throw createError(NOT_UTF8_REASON, text.split('\0')[0]);
+    isLeadingText &&= text.trim() === '';
     line += countLineBreaks(text);
     return text;
   }
