@@ -25,7 +25,7 @@ paths:
       operationId: probeHealth
       summary: The app's reachability probe.
       responses:
-        '200': { description: The process is running. }
+        '200': { $ref: '#/components/responses/Health' }
   /health/db:
     get:
       operationId: getDatabaseHealth

@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { serveCachedJson } from '../http/cachedJson.js';
+import { getReadParameters, serveCachedJson } from '../http/cachedJson.js';
 import { createClaimsCsv } from './claimsCsv.js';
 import { getClaim, getClaimsByIds, listClaims } from './queries.js';
 import { getClaimSummary, listCostTypes } from './summaryQueries.js';
@@ -8,29 +8,28 @@ async function getClaimBatch(database, { ids }) {
   return { items: await getClaimsByIds(database, { claimIds: ids }) };
 }
 
-export function createClaimRouter({ database, releaseCache }) {
+export function createClaimRouter(dependencies) {
+  const { database, releaseCache } = dependencies;
   const router = Router();
-  const serveQuery = (query) =>
-    serveCachedJson(releaseCache, (parameters) => query(database, parameters));
 
   router.get('/claims/csv', async (request, response) => {
-    const { year: yearId, ...filters } = request.query;
+    const { parameters, cacheKey } = getReadParameters(request);
     const { fileName, content } = await releaseCache.readRelease((getCached) =>
       getCached(
-        request.originalUrl,
-        () => createClaimsCsv(database, { ...filters, yearId }),
+        cacheKey,
+        () => createClaimsCsv(database, parameters),
         (file) => file.content.length,
       ),
     );
     response.set('Cache-Control', 'no-cache').attachment(fileName).send(content);
   });
 
-  router.get('/claims', serveQuery(listClaims));
-  router.get('/claims/cost-types', serveQuery(listCostTypes));
-  router.get('/claims/batch', serveQuery(getClaimBatch));
-  router.get('/claims/:claimId', serveQuery(getClaim));
-  router.get('/members/:memberId/claims', serveQuery(listClaims));
-  router.get('/members/:memberId/claim-summary', serveQuery(getClaimSummary));
+  router.get('/claims', serveCachedJson(dependencies, listClaims));
+  router.get('/claims/cost-types', serveCachedJson(dependencies, listCostTypes));
+  router.get('/claims/batch', serveCachedJson(dependencies, getClaimBatch));
+  router.get('/claims/:claimId', serveCachedJson(dependencies, getClaim));
+  router.get('/members/:memberId/claims', serveCachedJson(dependencies, listClaims));
+  router.get('/members/:memberId/claim-summary', serveCachedJson(dependencies, getClaimSummary));
 
   return router;
 }

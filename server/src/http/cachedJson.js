@@ -1,52 +1,73 @@
 import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import zlib from 'node:zlib';
 
-const MIN_COMPRESSED_BYTES = 1024;
+const MIN_GZIP_BYTES = 1024;
 
-const compressWithGzip = promisify(gzip);
+const gzip = promisify(zlib.gzip);
+const brotliCompress = promisify(zlib.brotliCompress);
 
 function createEntry(body) {
   const json = Buffer.from(JSON.stringify(body));
-  // Weak, because the compressed and the plain representation share it.
+  // Weak, because the compressed and the plain representations share it.
   const etag = `W/"${createHash('sha1').update(json).digest('base64url')}"`;
-  return { json, etag, compressedJson: null };
+  return { json, etag, pendingGzipJson: null, brotliJson: null };
 }
 
-/** Leaves room for the compressed copy, which is added later. */
+/** Leaves room for the compressed copies, which are added later. */
 function getEntryByteCount(entry) {
   return Math.ceil(entry.json.length * 1.5);
 }
 
+/** Brotli's best level is 30% smaller than gzip but takes seconds, so no request waits for it. */
+function addBrotliCopy(entry, log) {
+  brotliCompress(entry.json).then(
+    (brotliJson) => (entry.brotliJson = brotliJson),
+    (error) => log.error({ err: error }, 'Brotli compression failed'),
+  );
+}
+
 async function sendEntry(request, response, entry) {
   response.type('json').vary('Accept-Encoding');
-  if (entry.json.length < MIN_COMPRESSED_BYTES || !request.acceptsEncodings('gzip')) {
-    return response.send(entry.json);
+  if (entry.brotliJson && request.acceptsEncodings('br')) {
+    response.set('Content-Encoding', 'br').send(entry.brotliJson);
+  } else if (entry.json.length >= MIN_GZIP_BYTES && request.acceptsEncodings('gzip')) {
+    const gzipJson = await (entry.pendingGzipJson ??= gzip(entry.json, { level: 9 }));
+    response.set('Content-Encoding', 'gzip').send(gzipJson);
+  } else {
+    response.send(entry.json);
   }
-  entry.compressedJson ??= compressWithGzip(entry.json, { level: 9 });
-  response.set('Content-Encoding', 'gzip').send(await entry.compressedJson);
+}
+
+/** Returns the validated path and query values of `request`, and a cache key made of them. */
+export function getReadParameters(request) {
+  const { year: yearId, ...query } = request.query;
+  const parameters = { ...query, ...request.openapi.pathParams, yearId };
+  return { parameters, cacheKey: request.openapi.openApiRoute + JSON.stringify(parameters) };
 }
 
 /**
- * Returns a handler that answers with `await loadBody(parameters)`, where `parameters` are the
- * validated path and query values. The body is cached per URL until the release changes.
+ * Returns a handler that answers with `await loadBody(database, parameters)` and caches the body
+ * until the release changes. Set `storesBrotli` only for a route with few distinct bodies.
  */
-export function serveCachedJson(releaseCache, loadBody) {
+export function serveCachedJson({ database, releaseCache }, loadBody, { storesBrotli } = {}) {
   return async (request, response) => {
+    const { parameters, cacheKey } = getReadParameters(request);
     let loadedBody;
     const entry = await releaseCache.readRelease((getCached) => {
       loadedBody = undefined;
       const loadEntry = async () => {
-        const { year: yearId, ...query } = request.query;
-        loadedBody = await loadBody({ ...query, ...request.openapi.pathParams, yearId });
+        loadedBody = await loadBody(database, parameters);
         return createEntry(loadedBody);
       };
-      return getCached(request.originalUrl, loadEntry, getEntryByteCount);
+      return getCached(cacheKey, loadEntry, getEntryByteCount);
     });
 
     response.set({ 'Cache-Control': 'no-cache', ETag: entry.etag });
+    if (!loadedBody) return sendEntry(request, response, entry);
+
+    if (storesBrotli) addBrotliCopy(entry, request.log);
     // A new body goes through `json`, where the OpenAPI validator can check it.
-    if (loadedBody) response.json(loadedBody);
-    else await sendEntry(request, response, entry);
+    response.json(loadedBody);
   };
 }

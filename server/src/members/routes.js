@@ -6,15 +6,14 @@ import { getMemberProfile, getMemberTrend, getPortrait } from './queries.js';
 import { searchMembers } from './searchQueries.js';
 import { getNationalTable } from './tableQueries.js';
 
-export function createMemberRouter({ database, releaseCache }) {
+export function createMemberRouter(dependencies) {
+  const { database } = dependencies;
   const router = Router();
-  const serveQuery = (query) =>
-    serveCachedJson(releaseCache, (parameters) => query(database, parameters));
 
-  router.get('/members', serveQuery(getNationalTable));
-  router.get('/members/search', serveQuery(searchMembers));
-  router.get('/members/:memberId', serveQuery(getMemberProfile));
-  router.get('/members/:memberId/trend', serveQuery(getMemberTrend));
+  router.get('/members', serveCachedJson(dependencies, getNationalTable, { storesBrotli: true }));
+  router.get('/members/search', serveCachedJson(dependencies, searchMembers));
+  router.get('/members/:memberId', serveCachedJson(dependencies, getMemberProfile));
+  router.get('/members/:memberId/trend', serveCachedJson(dependencies, getMemberTrend));
 
   router.get('/members/:memberId/portrait', async (request, response) => {
     const { memberId } = request.openapi.pathParams;

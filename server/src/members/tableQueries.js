@@ -20,19 +20,14 @@ const TABLE_SQL = `
   ORDER BY total_pence DESC NULLS LAST, sort_name, member_id`;
 
 function toTableRow(row) {
-  // Fields that repeat from row to row are adjacent, which keeps the compressed table small.
-  const { memberId, name, initials, constituency, ...avatar } = toMemberSummary(row);
+  const budgetState = findMeasure(row.totals, 'accommodation')?.budgetState ?? 'none';
   return {
-    memberId,
-    name,
-    initials,
-    constituency,
-    ...avatar,
+    ...toMemberSummary(row),
     partyAbbreviation: row.partyAbbreviation ?? row.party,
     isPartYear: row.isPartYear,
     leftDuringYear: row.leftDuringYear,
     periods: row.isPartYear ? row.periods : [],
-    hasAccommodationBudget: findMeasure(row.totals, 'accommodation')?.budgetState !== 'none',
+    hasAccommodationBudget: budgetState !== 'none',
     amountsPence: pickByMeasure(row.totals, 'amountPence'),
     ranks: pickByMeasure(row.totals, 'nationalRank'),
     tieCounts: pickByMeasure(row.totals, 'tieCount'),

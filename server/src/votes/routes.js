@@ -2,9 +2,6 @@ import { Router } from 'express';
 import { serveCachedJson } from '../http/cachedJson.js';
 import { listVotes } from './queries.js';
 
-export function createVoteRouter({ database, releaseCache }) {
-  return Router().get(
-    '/members/:memberId/votes',
-    serveCachedJson(releaseCache, (parameters) => listVotes(database, parameters)),
-  );
+export function createVoteRouter(dependencies) {
+  return Router().get('/members/:memberId/votes', serveCachedJson(dependencies, listVotes));
 }

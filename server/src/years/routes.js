@@ -2,9 +2,6 @@ import { Router } from 'express';
 import { serveCachedJson } from '../http/cachedJson.js';
 import { listYears } from './queries.js';
 
-export function createYearRouter({ database, releaseCache }) {
-  return Router().get(
-    '/years',
-    serveCachedJson(releaseCache, () => listYears(database)),
-  );
+export function createYearRouter(dependencies) {
+  return Router().get('/years', serveCachedJson(dependencies, listYears));
 }
