@@ -10,6 +10,8 @@ const DRAFTS = [MEMBERS.heldAcrossElection, MEMBERS.capitalCurrent].flatMap((mem
     theme,
   })),
 );
+/** The app's timeout for purchases and exports. */
+const REQUEST_TIMEOUT_MS = 30_000;
 const FILE_SIGNATURES = { png: '\x89PNG', pdf: '%PDF' };
 
 function pickRandom(items) {
@@ -36,7 +38,7 @@ export function createCreditClient({ servers, responseCounts, signal }) {
         method: body ? 'POST' : 'GET',
         headers: body && { 'Content-Type': 'application/json' },
         body: body && JSON.stringify({ installId, ...body }),
-        signal,
+        signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
       });
       const content = Buffer.from(await response.arrayBuffer());
       const isJson = response.headers.get('Content-Type').includes('json');

@@ -1,4 +1,3 @@
-import { setMaxListeners } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import { withDatabase } from '../../src/database/withDatabase.js';
 import { createCreditClient } from './creditClient.js';
@@ -15,7 +14,8 @@ function sumTotal(clients, totalName) {
 async function waitForExports({ clients, exportsPerPhase, signal }) {
   const targetCount = sumTotal(clients, 'exportCount') + exportsPerPhase;
   while (sumTotal(clients, 'exportCount') < targetCount) {
-    await delay(POLL_INTERVAL_MS, undefined, { signal });
+    signal.throwIfAborted();
+    await delay(POLL_INTERVAL_MS);
   }
 }
 
@@ -54,15 +54,19 @@ async function auditRun({ clients, databaseUrl, responseCounts }) {
  * and rejects if the run exceeds `timeoutMs`.
  */
 export async function runCreditFaults({ databaseUrl, clientCount, timeoutMs, ...faultOptions }) {
+  const responseCounts = {};
   const abortController = new AbortController();
   const { signal } = abortController;
-  setMaxListeners(Infinity, signal);
   const timer = setTimeout(
-    () => abortController.abort(new Error(`The run exceeded timeoutMs=${timeoutMs}.`)),
+    () =>
+      abortController.abort(
+        new Error(
+          `The run exceeded timeoutMs=${timeoutMs} after ${JSON.stringify(responseCounts)}.`,
+        ),
+      ),
     timeoutMs,
   );
   const servers = [];
-  const responseCounts = {};
   const clients = Array.from({ length: clientCount }, () =>
     createCreditClient({ servers, responseCounts, signal }),
   );
