@@ -58,6 +58,7 @@ const REFUSALS = {
   'a claim of another year': [withClaim({ Year: '23_24' }), /line 3: .*"23_24"; expected 2024-25/],
   'a claim of an unknown category': [withClaim({ Category: 'Security' }), /line 3: .*"Security"/],
   'a claim of an unknown member': [withClaim({ 'Parliamentary ID': 999 }), /line 3: member 999/],
+  'a paid claim without an amount': [withClaim({ 'Amount Paid': '' }), /"Amount Paid" has ""/],
   'a claim with a decimal comma': [withClaim({ 'Amount Paid': '46,2' }), /decimal separator/],
   'a claim with a month-first date': [withClaim({ Date: '06/14/2024' }), /YYYY-MM-DD/],
   'far fewer claims than are loaded': [

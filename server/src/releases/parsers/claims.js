@@ -35,7 +35,8 @@ function createNameParser(names) {
 const parseSourceCategory = createNameParser(Object.keys(CATEGORIES_BY_SOURCE_CATEGORY));
 const parseStatus = createNameParser(['Paid', 'Repaid', 'Not Paid', 'Part Paid']);
 
-function parseClaimPence(text) {
+/** For an amount that the row's status does not call for. */
+function parseOptionalPence(text) {
   return text === '' || isNotApplicable(text) ? 0 : parsePence(text);
 }
 
@@ -44,8 +45,13 @@ function createClaim(row, yearId) {
   const isAggregate = Number(claimNumber) === 1;
   const sourceCategory = row.parse('Category', parseSourceCategory);
   const shortDescription = row.getText('Short Description') || null;
-  const paidPence = row.parse('Amount Paid', parseClaimPence);
-  const repaidPence = row.parse('Amount Repaid', parseClaimPence);
+  const status = row.parse('Status', parseStatus);
+  const isPaid = status === 'Paid' || status === 'Part Paid';
+  const isClaimed = status !== 'Repaid' && !isAggregate;
+  const parseAmount = (columnName, isRequired) =>
+    row.parse(columnName, isRequired ? parsePence : parseOptionalPence);
+  const paidPence = parseAmount('Amount Paid', isPaid);
+  const repaidPence = parseAmount('Amount Repaid', status === 'Repaid');
   return {
     memberId: row.parse('Parliamentary ID', parseId),
     yearId,
@@ -53,16 +59,16 @@ function createClaim(row, yearId) {
     amountPence: paidPence - repaidPence,
     isAggregate,
     category: CATEGORIES_BY_SOURCE_CATEGORY[sourceCategory],
-    status: row.parse('Status', parseStatus),
+    status,
     costType: row.getText('Cost Type') || 'Not stated',
     sourceCategory,
     claimNumber: (!isAggregate && claimNumber) || null,
     description: row.getText('Details') || shortDescription,
     shortDescription,
     statusReason: row.getText('Reason If Not Paid') || null,
-    claimedPence: row.parse('Amount Claimed', parseClaimPence),
+    claimedPence: parseAmount('Amount Claimed', isClaimed),
     paidPence,
-    notPaidPence: row.parse('Amount Not Paid', parseClaimPence),
+    notPaidPence: parseAmount('Amount Not Paid', !isPaid && isClaimed),
     repaidPence,
   };
 }

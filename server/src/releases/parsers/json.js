@@ -7,7 +7,9 @@ export const idSchema = z.int().min(1).max(MAX_INTEGER);
 export const countSchema = z.int().min(0).max(MAX_INTEGER);
 export const textSchema = z.string().transform(cleanText);
 export const requiredTextSchema = textSchema.pipe(z.string().min(1));
-export const dateSchema = z.iso.date().regex(/^[12]/, 'Invalid year');
+export const dateSchema = z.iso
+  .date('expected a date as YYYY-MM-DD')
+  .regex(/^[12]/, 'Invalid year');
 
 /** Parliament's timestamps are local times without a zone, so the date is the first ten characters. */
 export const timestampDateSchema = z

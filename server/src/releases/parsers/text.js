@@ -45,9 +45,14 @@ export async function* readTextChunks(path) {
   function normalizeLines(rawText) {
     const text = (line === 1 ? rawText.replace(/^\uFEFF+/, '') : rawText).replace(/\r\n?/g, '\n');
     if (isLeadingText && /^\s*<(!doctype|html|head|body|\?xml)/i.test(text)) {
-      throw createError('this is an HTML page, not data. Download the file again.');
+      throw new ReleaseError('this is an HTML page, not data. Download the file again.', {
+        path,
+        line: 1,
+      });
     }
-    if (text.includes('\0')) throw createError(NOT_UTF8_REASON, text.split('\0')[0]);
+    if (text.includes('\0')) {
+      throw createError(`a NUL byte shows that ${NOT_UTF8_REASON}`, text.split('\0')[0]);
+    }
     isLeadingText &&= text.trim() === '';
     line += countLineBreaks(text);
     return text;

@@ -1,4 +1,4 @@
-import { isExists } from 'date-fns';
+import { isExists } from 'date-fns/isExists';
 
 // Each parser takes cleaned text and throws a ValueError that says what was expected.
 // CsvRow.parse adds the path, line, column and value.
@@ -38,6 +38,12 @@ export function parseId(text) {
  * the accounting forms "(£5.00)" and "£-". The digits never pass through a binary fraction.
  */
 export function parsePence(text) {
+  if (/^-?[\d.]+e[+-]?\d+$/i.test(text)) {
+    throw new ValueError(
+      'scientific notation can have lost digits. Format the column as a number with two decimal ' +
+        'places and save the file again',
+    );
+  }
   const compactText = text
     .replace(/ ?([£()-]) ?/g, '$1')
     .replace('−', '-')
