@@ -2,7 +2,7 @@
 // left edge of the page. The primitives are documented in layOutGraphic.js.
 
 import { ANCHOR_POSITIONS, CONTENT_WIDTH, FONTS, PAGE_MARGIN } from './page.js';
-import { measureText, selectFont, toDrawableText, wrapText } from './text.js';
+import { measureParagraph, wrapParagraph } from './text.js';
 
 /** Height of capital letters as a fraction of the font size, within 0.02 for all bundled fonts. */
 const CAP_HEIGHT_RATIO = 0.72;
@@ -25,21 +25,21 @@ export function createTextBlock(
     maxLineCount,
   },
 ) {
-  const paragraphs = [content].flat().map(toDrawableText);
-  const font = selectFont(paragraphs.join(''), preferredFont);
-  const singleLineSizes = paragraphs.map((text) =>
-    Math.floor(width / measureText(text, { font, size: 1 })),
-  );
+  const paragraphs = [content].flat().map((text) => measureParagraph(text, preferredFont));
+  const singleLineSizes = paragraphs.map((paragraph) => Math.floor(width / paragraph.width));
   const size = Math.max(minSize, Math.min(maxSize, ...singleLineSizes));
   const lineHeight = size * lineSpacing;
-  const lines = paragraphs.flatMap((text) =>
-    wrapText(text, { font, size }, { maxWidth: width, maxLineCount }),
+  const lines = paragraphs.flatMap((paragraph) =>
+    wrapParagraph(paragraph, { maxWidth: width / size, maxLineCount }).map((text) => ({
+      text,
+      font: paragraph.font,
+    })),
   );
   return {
     height: lines.length * lineHeight,
-    primitives: lines.map((line, index) => ({
+    primitives: lines.map(({ text, font }, index) => ({
       type: 'text',
-      text: line,
+      text,
       x: x + width * ANCHOR_POSITIONS[anchor],
       y: index * lineHeight + (lineHeight + size * CAP_HEIGHT_RATIO) / 2,
       maxWidth: width,

@@ -6,7 +6,7 @@ import {
   stackBlocks,
 } from './blocks.js';
 import { CONTENT_WIDTH, FONTS, PAGE_MARGIN } from './page.js';
-import { measureText } from './text.js';
+import { measureParagraph } from './text.js';
 
 const AMOUNT_WIDTH = 340;
 const SHARE_GAP = 16;
@@ -25,7 +25,7 @@ function layOutBar(barFraction, height, theme) {
 
 function layOutCaption({ label, amount, share }, { theme, scale }) {
   const labelStyle = { font: FONTS.medium, size: 30 * scale, fill: theme.text };
-  const labelWidth = measureText(label, labelStyle) + SHARE_GAP;
+  const labelWidth = measureParagraph(label, labelStyle.font).width * labelStyle.size + SHARE_GAP;
   return alignBaselines([
     createTextBlock(label, { ...labelStyle, width: labelWidth }),
     share &&

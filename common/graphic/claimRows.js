@@ -14,9 +14,9 @@ function layOutClaim(claim, { theme, scale, maxDetailLineCount }) {
   };
   const titleStyle = { size: 29 * scale, minSize: 24 * scale, fill: theme.text };
   const detailStyle = { size: 23 * scale, fill: theme.secondaryText };
-  const statusStyle = claim.isPaidInFull
-    ? detailStyle
-    : { ...detailStyle, font: FONTS.semibold, fill: theme.text };
+  const statusStyle = claim.isStatusEmphasised
+    ? { ...detailStyle, font: FONTS.semibold, fill: theme.text }
+    : detailStyle;
 
   return alignBaselines([
     stackBlocks([

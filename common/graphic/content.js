@@ -1,9 +1,17 @@
 // Decides what a graphic says. The layout and the alt text both start from this wording.
 
 import { CATEGORIES, MEASURE_LABELS } from '../categories.js';
-import { formatDate, formatMonth, formatPeriod } from '../dates.js';
+import { formatClaimDescription, formatClaimStatus, STATUS_LABELS } from '../claimWording.js';
+import { formatDate, formatMonth } from '../dates.js';
 import { formatCount, formatPence, formatShare, formatWholePounds, getShare } from '../money.js';
-import { CLOSING_COSTS_NOTE, formatPartYearLabel, IPSA_NAME, SALARY_NOTE } from '../wording.js';
+import {
+  CLOSING_COSTS_NOTE,
+  formatPartYearLabel,
+  formatQuantity,
+  formatService,
+  IPSA_NAME,
+  SALARY_NOTE,
+} from '../wording.js';
 
 const SAMPLE_DATA_NOTE = 'Sample data: this person and these figures are invented';
 
@@ -26,11 +34,10 @@ function getAvatar({ draft, profile, config }) {
 
 function getMemberLines({ draft: { details }, profile }) {
   const role = profile.isCurrentMember ? 'MP' : 'Former MP';
-  const service = profile.servicePeriods.map(formatPeriod).join(' and ');
   return [
     details.constituency && `${role} for ${profile.constituency}`,
     details.party && profile.party,
-    !profile.isCurrentMember && `MP from ${service}`,
+    !profile.isCurrentMember && formatService(profile.servicePeriods),
   ].filter(Boolean);
 }
 
@@ -51,7 +58,7 @@ function getNotes({ profile: { typicalTotalPence } }) {
 }
 
 /** Zero, no budget and not published are three different states. */
-export function formatCategoryAmount({ amountPence, budgetState }) {
+function formatCategoryAmount({ amountPence, budgetState }) {
   if (budgetState === 'none' && !amountPence) return 'No budget';
   return amountPence === null ? 'Not published' : formatPence(amountPence);
 }
@@ -82,22 +89,26 @@ function compareNewestFirst(first, second) {
   return first.date + first.id < second.date + second.id ? 1 : -1;
 }
 
-function getClaims({ claims }) {
-  return [...claims].sort(compareNewestFirst).map((claim) => ({
+function getClaim(claim) {
+  const description =
+    (claim.description || claim.shortDescription) && formatClaimDescription(claim);
+  const unusualStatus = formatClaimStatus(claim);
+  const [status, claimedAmount] = (unusualStatus ?? STATUS_LABELS.Paid).split(' · ');
+  return {
     title: claim.costType,
-    detail: [formatDate(claim.date), MEASURE_LABELS[claim.category], claim.description]
+    detail: [formatDate(claim.date), MEASURE_LABELS[claim.category], description]
       .filter(Boolean)
       .join(' · '),
     amount: formatPence(claim.amountPence),
-    status: claim.status,
-    isPaidInFull: claim.status === 'Paid',
-    claimedAmount: claim.notPaidPence > 0 ? `${formatPence(claim.claimedPence)} claimed` : null,
-  }));
+    status,
+    isStatusEmphasised: unusualStatus !== null,
+    claimedAmount,
+  };
 }
 
 function getClaimsHeading({ claims, profile }) {
-  const noun = claims.length === 1 ? 'claim' : 'claims';
-  return `${claims.length} selected ${noun} of ${formatCount(profile.itemisedClaimCount)} itemised`;
+  const selection = formatQuantity(claims.length, 'selected claim');
+  return `${selection} of ${formatCount(profile.itemisedClaimCount)} itemised`;
 }
 
 function getFooterLines({ draft, profile }, avatar) {
@@ -126,7 +137,7 @@ export function getGraphicContent(input) {
     notes: getNotes(input),
     categories,
     selectionNote: isClaimList ? '' : getSelectionNote(categories),
-    claims: isClaimList ? getClaims(input) : [],
+    claims: isClaimList ? [...input.claims].sort(compareNewestFirst).map(getClaim) : [],
     claimsHeading: isClaimList ? getClaimsHeading(input) : '',
     footerLines: getFooterLines(input, avatar),
   };

@@ -7,6 +7,10 @@ const MISSING_GLYPH = '□';
 /** The metrics omit kerning, which nearly always narrows a line but can widen it slightly. */
 const KERNING_ALLOWANCE = 1.01;
 
+/** One layout measures the same text at several scales, and again whenever an option changes. */
+const paragraphCache = new Map();
+const MAX_CACHED_PARAGRAPH_COUNT = 500;
+
 const widthsByFont = Object.fromEntries(
   Object.entries(ADVANCE_WIDTHS).map(([font, runs]) => [
     font,
@@ -29,7 +33,7 @@ function replaceMissingGlyph(character) {
 }
 
 /** Returns `text` as one line of characters that Inter has, so no platform substitutes a font. */
-export function toDrawableText(text) {
+function toDrawableText(text) {
   const line = text
     .normalize('NFC')
     .replace(/\p{Cf}/gu, '')
@@ -38,51 +42,60 @@ export function toDrawableText(text) {
   return [...line].map(replaceMissingGlyph).join('');
 }
 
-/** Poppins has fewer glyphs than Inter. Text that needs one of them is set wholly in Inter. */
-export function selectFont(drawableText, preferredFont) {
-  return hasGlyphs(preferredFont, drawableText) ? preferredFont : FONTS.semibold;
-}
-
-/** Returns an upper bound for the width of `text`, which must come from `toDrawableText`. */
-export function measureText(text, { font, size }) {
-  let width = 0;
-  for (const character of text) width += widthsByFont[font].get(character);
-  return (width / 1000) * size * KERNING_ALLOWANCE;
-}
-
-/** Returns the length of the longest prefix of `text` that fits in `maxWidth`, at least 1. */
-function countFittingCharacters(text, style, maxWidth) {
-  let width = 0;
-  for (let index = 0; index < text.length; index += 1) {
-    width += measureText(text[index], style);
-    if (width > maxWidth) return Math.max(index, 1);
+function createParagraph(sourceText, preferredFont) {
+  const text = toDrawableText(sourceText);
+  // Poppins has fewer glyphs than Inter. Text that needs one of them is set wholly in Inter.
+  const font = hasGlyphs(preferredFont, text) ? preferredFont : FONTS.semibold;
+  const offsets = [0];
+  for (const character of text) {
+    offsets.push(offsets.at(-1) + (widthsByFont[font].get(character) / 1000) * KERNING_ALLOWANCE);
   }
-  return text.length;
+  return { text, font, offsets, width: offsets.at(-1) };
+}
+
+/**
+ * Returns `{ text, font, width, offsets }`: the drawable text, the font to set it in, its width,
+ * and the left edge of each character. Lengths are upper bounds, in multiples of the font size.
+ */
+export function measureParagraph(sourceText, preferredFont) {
+  const key = `${preferredFont} ${sourceText}`;
+  if (!paragraphCache.has(key)) {
+    if (paragraphCache.size >= MAX_CACHED_PARAGRAPH_COUNT) paragraphCache.clear();
+    paragraphCache.set(key, createParagraph(sourceText, preferredFont));
+  }
+  return paragraphCache.get(key);
 }
 
 /** Breaks at a space or after "-" or "/", and inside a word only if it is wider than a line. */
-function findLineEnd(text, style, maxWidth) {
-  const fittingCount = countFittingCharacters(text, style, maxWidth);
-  if (fittingCount === text.length) return fittingCount;
-  for (let index = fittingCount; index > 0; index -= 1) {
-    if (text[index] === ' ' || '-/'.includes(text[index - 1])) return index;
+function findLineEnd({ text, offsets, width }, start, maxWidth) {
+  const maxOffset = offsets[start] + maxWidth;
+  if (width <= maxOffset) return text.length;
+
+  let fittingEnd = start + 1;
+  while (offsets[fittingEnd + 1] <= maxOffset) fittingEnd += 1;
+  for (let end = fittingEnd; end > start; end -= 1) {
+    if (text[end] === ' ' || '-/'.includes(text[end - 1])) return end;
   }
-  return fittingCount;
+  return fittingEnd;
 }
 
-/** Splits `text` into lines. Text beyond `maxLineCount` lines is replaced by an ellipsis. */
-export function wrapText(text, style, { maxWidth, maxLineCount = Infinity }) {
+/**
+ * Splits a result of `measureParagraph` into lines of `maxWidth`, in multiples of the font size.
+ * Text beyond `maxLineCount` lines is replaced by an ellipsis.
+ */
+export function wrapParagraph(paragraph, { maxWidth, maxLineCount = Infinity }) {
+  const { text, font } = paragraph;
   const lines = [];
-  let remainder = text;
-  while (remainder !== '') {
-    const lineEnd = findLineEnd(remainder, style, maxWidth);
-    if (lineEnd < remainder.length && lines.length === maxLineCount - 1) {
+  let start = 0;
+  while (start < text.length) {
+    const end = findLineEnd(paragraph, start, maxWidth);
+    if (end < text.length && lines.length === maxLineCount - 1) {
       // Ends at a word boundary, because a number or a word cut short can read as a different one.
-      const truncatedEnd = findLineEnd(remainder, style, maxWidth - measureText(ELLIPSIS, style));
-      return [...lines, remainder.slice(0, truncatedEnd) + ELLIPSIS];
+      const textWidth = maxWidth - measureParagraph(ELLIPSIS, font).width;
+      return [...lines, text.slice(start, findLineEnd(paragraph, start, textWidth)) + ELLIPSIS];
     }
-    lines.push(remainder.slice(0, lineEnd));
-    remainder = remainder.slice(lineEnd).trimStart();
+    lines.push(text.slice(start, end));
+    start = text[end] === ' ' ? end + 1 : end;
   }
   return lines;
 }

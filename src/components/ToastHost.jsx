@@ -8,7 +8,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 5000;
-const HEADER_CLEARANCE = 68;
+const HEADER_CLEARANCE = 96;
 
 /**
  * Displays the current toast below the header, clear of the keyboard and bottom bars.

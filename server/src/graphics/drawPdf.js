@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { PAGE_HEIGHT, PAGE_WIDTH } from '../../../common/graphic/page.js';
-import { FONT_FEATURES, fonts, shapeText } from './fonts.js';
+import { fonts, shapeText } from './fonts.js';
 
 /** Gives a page of 7.5 by 9.375 inches, which fits on A4 and US Letter. */
 const POINTS_PER_UNIT = 0.5;
@@ -16,12 +16,12 @@ function drawImage(document, { name, x, y, width, height, radius }, images) {
 }
 
 function drawText(document, text) {
-  const left = text.anchor === 'start' ? text.x : shapeText(text).left;
   document.font(fonts[text.font], text.size).fillColor(text.fill);
-  document.text(text.text, left, text.y, {
+  document.text(text.text, shapeText(text).left, text.y, {
     baseline: 'alphabetic',
     lineBreak: false,
-    features: { ...FONT_FEATURES },
+    // With `features` set, pdfkit shapes the line whole, as the PNG does, instead of word by word.
+    features: [],
   });
 }
 

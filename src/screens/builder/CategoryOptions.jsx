@@ -22,7 +22,6 @@ export function CategoryOptions({ categories, onChange }) {
             key={category}
             role="checkbox"
             text={MEASURE_LABELS[category]}
-            icon={categories.includes(category) ? 'checkmark' : 'add'}
             isSelected={categories.includes(category)}
             onPress={() => toggleCategory(category)}
           />

@@ -1,8 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { radii, spacing } from '../../constants/theme';
+import { radii, sizes, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
+
+const MIN_TILE_WIDTH = 68;
+const RING_WIDTH = 2;
 
 export function OptionTileGroup({ label, children }) {
   return (
@@ -15,13 +18,15 @@ export function OptionTileGroup({ label, children }) {
 /** One choice in a row of tiles. The selection is a ring, so that `fill` can be any colour. */
 export function OptionTile({ label, isSelected, onPress, fill, textColour, children }) {
   const styles = useStyles();
+  // Tiles share the row equally, and move to further rows when the text is enlarged.
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <Touchable
       role="radio"
       label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.ring, isSelected && styles.selectedRing]}
+      style={[styles.ring, { flexBasis }, isSelected && styles.selectedRing]}
     >
       <View style={[styles.tile, fill && { backgroundColor: fill }]}>
         {children}
@@ -33,8 +38,6 @@ export function OptionTile({ label, isSelected, onPress, fill, textColour, child
   );
 }
 
-const RING_WIDTH = 2;
-
 const groupStyles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 2, marginHorizontal: -2 * RING_WIDTH },
 });
@@ -42,6 +45,7 @@ const groupStyles = StyleSheet.create({
 const useStyles = createThemedStyles((colours) => ({
   ring: {
     flexGrow: 1,
+    minWidth: 'auto',
     padding: RING_WIDTH,
     borderWidth: RING_WIDTH,
     borderColor: 'transparent',
@@ -49,7 +53,8 @@ const useStyles = createThemedStyles((colours) => ({
   },
   selectedRing: { borderColor: colours.link },
   tile: {
-    minHeight: 44,
+    flexGrow: 1,
+    minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

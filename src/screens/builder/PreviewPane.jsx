@@ -19,16 +19,21 @@ export function PreviewPane({ graphic }) {
   const [isEnlarged, setIsEnlarged] = useState(false);
   const maxWidth = window.width - 2 * spacing.page;
   const fittedWidth = Math.max(paneHeight - 2 * spacing.sm, 0) * GRAPHIC_ASPECT_RATIO;
+  const paneSize = {
+    flex: window.height < SHORT_WINDOW_HEIGHT ? 1 : 1.25,
+    maxHeight: maxWidth / GRAPHIC_ASPECT_RATIO + 2 * spacing.sm,
+  };
 
   return (
     <>
       <Touchable
         label="Enlarge preview"
+        accessibilityHint={graphic.altText}
         onPress={() => setIsEnlarged(true)}
         onLayout={({ nativeEvent }) => setPaneHeight(nativeEvent.layout.height)}
-        style={[styles.pane, { flex: window.height < SHORT_WINDOW_HEIGHT ? 1 : 1.35 }]}
+        style={[styles.pane, paneSize]}
       >
-        <GraphicView graphic={graphic} width={Math.min(fittedWidth, maxWidth)} hasWatermark />
+        <GraphicView graphic={graphic} width={fittedWidth} hasWatermark />
         <View style={styles.enlargeIcon}>
           <Icon name="expand-outline" size={18} />
         </View>
@@ -56,7 +61,7 @@ const useStyles = createThemedStyles((colours) => ({
   },
   enlargeIcon: {
     position: 'absolute',
-    right: spacing.md,
+    right: spacing.sm,
     bottom: spacing.sm,
     padding: spacing.sm,
     borderRadius: radii.pill,
