@@ -2,6 +2,9 @@ import { formatPence } from './money.js';
 
 const NO_DESCRIPTION = 'No description published';
 
+/** IPSA appends a number such as "[200000000-12]" to some descriptions. */
+const TRANSACTION_NUMBER_PATTERN = / ?\[\d{6,}-\d+\]$/;
+
 /** The API's statuses, in sentence case. */
 export const STATUS_LABELS = {
   Paid: 'Paid',
@@ -10,13 +13,15 @@ export const STATUS_LABELS = {
   Repaid: 'Repaid',
 };
 
-/** "Electricity · Meter reading". IPSA's short label is omitted where the description repeats it. */
-export function formatClaimDescription({ shortDescription, description }) {
+/**
+ * "Electricity · Meter reading". IPSA's short label is omitted where the description repeats it,
+ * and so is a trailing transaction number unless `isVerbatim`.
+ */
+export function formatClaimDescription({ shortDescription, description }, { isVerbatim } = {}) {
+  const text = isVerbatim ? description : description?.replace(TRANSACTION_NUMBER_PATTERN, '');
   const isRepeated =
-    shortDescription && description?.toLowerCase().startsWith(shortDescription.toLowerCase());
-  return (
-    [!isRepeated && shortDescription, description].filter(Boolean).join(' · ') || NO_DESCRIPTION
-  );
+    shortDescription && text?.toLowerCase().startsWith(shortDescription.toLowerCase());
+  return [!isRepeated && shortDescription, text].filter(Boolean).join(' · ') || NO_DESCRIPTION;
 }
 
 /** "Part paid · £480.00 claimed", "Repaid" or "Refund". Null for a claim that was simply paid. */

@@ -3,8 +3,8 @@ import { MEASURE_LABELS } from '../../../common/categories';
 import { formatClaimDescription, formatClaimStatus } from '../../../common/claimWording';
 import { formatDate } from '../../../common/dates';
 import { formatPence } from '../../../common/money';
-import { spacing } from '../../constants/theme';
-import { createThemedStyles } from '../../hooks/useTheme';
+import { measureIcons, spacing } from '../../constants/theme';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -16,6 +16,7 @@ import { Touchable } from '../Touchable';
  */
 export function ClaimRow({ claim, hasMemberName, isSelected, onPress }) {
   const styles = useStyles();
+  const categoryColour = useTheme().colours.measures[claim.category].bar;
   const isCheckbox = isSelected !== undefined;
   const memberName = hasMemberName && claim.memberName;
   const amount = formatPence(claim.amountPence);
@@ -42,8 +43,8 @@ export function ClaimRow({ claim, hasMemberName, isSelected, onPress }) {
         />
       )}
       <View style={styles.content}>
-        <View style={styles.line}>
-          <Text variant="strong" numberOfLines={2} style={styles.leadingText}>
+        <View style={styles.title}>
+          <Text variant="strong" numberOfLines={2} style={styles.costType}>
             {claim.costType}
           </Text>
           <Text variant="strong" isTabular>
@@ -53,12 +54,15 @@ export function ClaimRow({ claim, hasMemberName, isSelected, onPress }) {
         <Text variant="small" tone="secondary" numberOfLines={2}>
           {description}
         </Text>
-        <View style={styles.line}>
-          <Text variant="caption" tone="secondary" style={styles.leadingText}>
-            {memberName && <Text variant="captionStrong">{memberName} · </Text>}
-            {category}
-          </Text>
-          <Text variant="caption" tone="secondary">
+        <View style={styles.details}>
+          {memberName && <Text variant="captionStrong">{memberName}</Text>}
+          <View style={styles.category}>
+            <Icon name={measureIcons[claim.category]} colour={categoryColour} size={14} />
+            <Text variant="caption" tone="secondary">
+              {category}
+            </Text>
+          </View>
+          <Text variant="caption" tone="secondary" style={styles.date}>
             {date}
           </Text>
         </View>
@@ -78,7 +82,10 @@ const useStyles = createThemedStyles((colours) => ({
     borderBottomColor: colours.border,
   },
   content: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  leadingText: { flex: 1 },
+  title: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  costType: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  category: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  date: { marginLeft: 'auto' },
   badge: { marginTop: spacing.xs },
 }));

@@ -6,10 +6,10 @@ function renderRow(overrides, props) {
   render(<ClaimRow claim={createClaim(overrides)} onPress={jest.fn()} {...props} />);
 }
 
-test('the label has the cost type, amount, description, category and date', () => {
+test('the label has the cost type, amount, description, category and date', async () => {
   renderRow();
 
-  expect(screen.getByRole('button')).toHaveAccessibleName(
+  expect(await screen.findByRole('button')).toHaveAccessibleName(
     'Utilities, £125.00, Electricity · Quarterly bill, Office, 15 Sep 2025',
   );
 });
@@ -19,22 +19,28 @@ test.each([
   ['Part paid · £125.00 claimed', { status: 'Part Paid', amountPence: 500, notPaidPence: 12_000 }],
   ['Repaid', { status: 'Repaid', amountPence: -12_500 }],
   ['Refund', { status: 'Paid', amountPence: -12_500 }],
-])('the row shows the status "%s"', (expectedText, overrides) => {
+])('the row shows the status "%s"', async (expectedText, overrides) => {
   renderRow(overrides);
 
-  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-test('a claim without a description says so', () => {
+test('a claim without a description says so', async () => {
   renderRow({ description: null, shortDescription: null });
 
-  expect(screen.getByText('No description published')).toBeOnTheScreen();
+  expect(await screen.findByText('No description published')).toBeOnTheScreen();
 });
 
-test('a short description that the description repeats appears once', () => {
+test('a short description that the description repeats appears once', async () => {
   renderRow({ description: 'Electricity', shortDescription: 'Electricity' });
 
-  expect(screen.getByText('Electricity')).toBeOnTheScreen();
+  expect(await screen.findByText('Electricity')).toBeOnTheScreen();
+});
+
+test('a trailing transaction number is left out', async () => {
+  renderRow({ description: 'Quarterly bill [200000000-12]' });
+
+  expect(await screen.findByText('Electricity · Quarterly bill')).toBeOnTheScreen();
 });
 
 test('isSelected makes the row a checkbox', async () => {

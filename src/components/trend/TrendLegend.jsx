@@ -21,11 +21,17 @@ function LegendEntry({ text, children }) {
   );
 }
 
+/** Part-year dates identify their year. A closing-costs note alone does not. */
+function formatLegendContext(point) {
+  const context = formatYearContext(point);
+  return point.isPartYear ? context : `${point.yearId}: ${context}`;
+}
+
 /** Explains the typical line and the gaps, and dates every part year. */
 export function TrendLegend({ points, colour, selectedYearId }) {
   const typicalPence = points.find(({ yearId }) => yearId === selectedYearId)?.typicalPence ?? null;
   const typicalAmount =
-    typicalPence === null ? '' : `: ${formatWholePounds(typicalPence)} in ${selectedYearId}`;
+    typicalPence === null ? '' : ` in ${selectedYearId}: ${formatWholePounds(typicalPence)}`;
   const gapReasons = new Set(
     points.filter((point) => point.amountPence === null).map(formatGapReason),
   );
@@ -37,11 +43,11 @@ export function TrendLegend({ points, colour, selectedYearId }) {
     <View style={styles.legend}>
       <LegendEntry text={`Typical full year${typicalAmount}`}>
         <Svg width={SYMBOL_SIZE} height={SYMBOL_SIZE}>
-          <TypicalLine y={SYMBOL_SIZE / 2} width={SYMBOL_SIZE} />
+          <TypicalLine x={2} y={SYMBOL_SIZE / 2} width={14} />
         </Svg>
       </LegendEntry>
       {pointsWithContext.map((point) => (
-        <LegendEntry key={point.yearId} text={`${point.yearId} · ${formatYearContext(point)}`}>
+        <LegendEntry key={point.yearId} text={formatLegendContext(point)}>
           <Svg width={SYMBOL_SIZE} height={SYMBOL_SIZE}>
             <TrendBar
               x={2}

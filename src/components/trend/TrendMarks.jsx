@@ -22,12 +22,12 @@ export function TrendBar({ colour, isSelected, isPartYear, ...rectangle }) {
 }
 
 /** The level of the typical full year. */
-export function TypicalLine({ y, width }) {
+export function TypicalLine({ x, y, width }) {
   const { colours } = useTheme();
   return (
     <Line
-      x1={2}
-      x2={width - 2}
+      x1={x}
+      x2={x + width}
       y1={y}
       y2={y}
       stroke={colours.text}

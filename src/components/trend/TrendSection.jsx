@@ -19,7 +19,7 @@ function TrendCard({ memberId, measure, points }) {
       <TrendChart {...chartProps} onSelectYear={selectYear} />
       <TrendLegend {...chartProps} />
       <Text variant="caption" tone="secondary">
-        Tap a year to select it. Amounts are not adjusted for inflation.
+        Amounts are not adjusted for inflation.
         {measure === 'total' && ` ${SALARY_NOTE}`}
       </Text>
     </Card>
@@ -38,7 +38,7 @@ export function TrendSection({ memberId, measure, hasTitle = true, emptyState = 
   return (
     <>
       {hasTitle && <SectionTitle title="Year by year" />}
-      <QueryState query={query} skeleton={<SkeletonBlocks heights={[280]} />}>
+      <QueryState query={query} skeleton={<SkeletonBlocks heights={[300]} />}>
         {() => <TrendCard memberId={memberId} measure={measure} points={points} />}
       </QueryState>
     </>

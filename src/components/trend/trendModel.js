@@ -1,10 +1,12 @@
+import { getClosingCostsNote } from '../../../common/closingCosts';
 import { formatPence, formatWholePounds } from '../../../common/money';
-import { CLOSING_COSTS_NOTE, formatPartYearLabel } from '../../../common/wording';
+import { formatPartYearLabel } from '../../../common/wording';
 
 /** Reduces the API's trend items to one measure. A null `amountPence` is a gap. */
 export function getTrendPoints(items, measure) {
   return items.map(({ amountsPence, typicalPence, ...item }) => ({
     ...item,
+    measure,
     amountPence: amountsPence[measure],
     typicalPence: amountsPence[measure] === null ? null : typicalPence[measure],
   }));
@@ -24,8 +26,11 @@ export function formatGapReason({ isMember }) {
 }
 
 /** The part-year dates and the closing-costs note of one year, or '' if neither applies. */
-export function formatYearContext({ isPartYear, leftDuringYear, periods }) {
-  return [isPartYear && formatPartYearLabel(periods), leftDuringYear && CLOSING_COSTS_NOTE]
+export function formatYearContext({ isPartYear, leftDuringYear, periods, measure }) {
+  return [
+    isPartYear && formatPartYearLabel(periods),
+    leftDuringYear && getClosingCostsNote(measure),
+  ]
     .filter(Boolean)
     .join('. ');
 }

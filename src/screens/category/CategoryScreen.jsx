@@ -40,8 +40,7 @@ export function CategoryScreen({ route }) {
 
   function renderCategory(profile) {
     const categoryTotal = profile.categories.find((total) => total.category === category);
-    const hasAmount = categoryTotal.amountPence !== null;
-    if (!profile.isMember && !hasAmount && !profile.hasClaimRows) {
+    if (!profile.isMember && profile.totalPence === null && !profile.hasClaimRows) {
       return (
         <ScreenScrollView>
           <NonMemberState profile={profile} />

@@ -33,7 +33,8 @@ async function press(role, name) {
 describe('the annual total', () => {
   test.each([
     ['67% of the £30,000 budget · Standard budget', {}],
-    ['12th of 651 · typical full year £18,000', {}],
+    ['12th of 651', {}],
+    ['Typical full year £18,000', {}],
     ['No fixed budget', { budgetState: 'uncapped', budgetPence: null, budgetReason: null }],
     ['Budget £30,000 · Standard budget', { amountPence: -248_881 }],
     [/548 MPs had £0\.00/, { amountPence: 0, tieCount: 548 }],
@@ -50,6 +51,12 @@ describe('the annual total', () => {
     renderCategory({ profile: { isPartYear: true, periods } });
 
     expect(await screen.findByText('Part year: 4 Dec 2025 to 31 Mar 2026')).toBeOnTheScreen();
+  });
+
+  test('of a former member is not said to include closing costs', async () => {
+    renderCategory({ profile: { leftDuringYear: true } });
+
+    expect(await screen.findByText('Costs can continue after an MP leaves')).toBeOnTheScreen();
   });
 
   test('of a year in progress has a due date', async () => {

@@ -12,9 +12,6 @@ import { Text } from '../../components/Text';
 import { measureIcons, spacing } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 
-/** The notes of the other categories describe some members only, so they stay with the chart. */
-const CATEGORY_NOTES = { staffing: MEASURE_NOTES.staffing, travel: MEASURE_NOTES.travel };
-
 function joinPhrases(phrases) {
   const line = phrases.filter(Boolean).join(' · ');
   return line.charAt(0).toUpperCase() + line.slice(1);
@@ -29,13 +26,31 @@ function describeBudget(categoryTotal, budgetShare) {
   return joinPhrases([budget, budgetReason]);
 }
 
-function describeRank({ amountPence, nationalRank, tieCount, rankedMemberCount, typicalPence }) {
-  if (nationalRank === null) return 'Not ranked';
-  return joinPhrases([
-    formatNationalRank(nationalRank, tieCount, rankedMemberCount),
-    formatSharedZero(amountPence, tieCount),
-    typicalPence !== null && `typical full year ${formatWholePounds(typicalPence)}`,
-  ]);
+/** The notes of `office` and `other` describe some members only, so they are not shown here. */
+function getCategoryNote({ category, budgetState }) {
+  const isApplicable =
+    category === 'accommodation'
+      ? budgetState === 'none'
+      : ['staffing', 'travel'].includes(category);
+  return isApplicable && MEASURE_NOTES[category];
+}
+
+function NationalPosition({ categoryTotal }) {
+  const { amountPence, nationalRank, tieCount, rankedMemberCount, typicalPence } = categoryTotal;
+  if (nationalRank === null) return <Text variant="captionStrong">Not ranked</Text>;
+  return (
+    <View style={styles.position}>
+      <Text variant="captionStrong">
+        {joinPhrases([
+          formatNationalRank(nationalRank, tieCount, rankedMemberCount),
+          formatSharedZero(amountPence, tieCount),
+        ])}
+      </Text>
+      {typicalPence !== null && (
+        <Text variant="captionStrong">Typical full year {formatWholePounds(typicalPence)}</Text>
+      )}
+    </View>
+  );
 }
 
 function PublishedAmount({ categoryTotal, profile, barColour }) {
@@ -43,9 +58,8 @@ function PublishedAmount({ categoryTotal, profile, barColour }) {
   const budgetShare = budgetState === 'capped' ? getShare(amountPence, budgetPence) : null;
   const lines = [
     describeBudget(categoryTotal, budgetShare),
-    describeRank(categoryTotal),
     amountPence < 0 && 'IPSA’s annual figure is below zero, as can happen after a refund.',
-    CATEGORY_NOTES[category],
+    getCategoryNote(categoryTotal),
   ];
   return (
     <>
@@ -60,7 +74,10 @@ function PublishedAmount({ categoryTotal, profile, barColour }) {
           {line}
         </Text>
       ))}
-      {profile.isMember && <MemberYearNotes member={profile} style={styles.notes} />}
+      <NationalPosition categoryTotal={categoryTotal} />
+      {profile.isMember && (
+        <MemberYearNotes member={profile} measure={category} style={styles.notes} />
+      )}
     </>
   );
 }
@@ -110,9 +127,16 @@ export function CategorySummaryCard({ categoryTotal, profile }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, padding: spacing.lg },
+  card: { gap: 2 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
-  budgetBar: { marginBottom: 6 },
+  budgetBar: { marginBottom: spacing.xs },
+  position: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    marginTop: spacing.xs,
+  },
   notes: { marginTop: spacing.sm },
 });

@@ -50,7 +50,6 @@ export function ClaimsOverview({ profile, summary, filters, view, onSelectView }
         }
         action={
           <IconButton
-            isFilled
             label="Search these claims"
             icon="search-outline"
             size={20}

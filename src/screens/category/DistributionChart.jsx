@@ -7,9 +7,11 @@ import { fonts } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 
 const CHART_HEIGHT = 190;
+const Y_AXIS_WIDTH = 32;
+const X_LABEL_WIDTH = 42;
 const MIN_BAR_HEIGHT = 2;
 const MARKER_LABEL_BASELINE = 12;
-const MARKER_LABEL_HALF_WIDTH = 56;
+const MARKER_LABEL_HALF_WIDTH = 48;
 
 /** A histogram bar. A bin of one member stays visible beside a bin of hundreds. */
 function HistogramBar({ bar, isMarked }) {
@@ -31,7 +33,7 @@ function MemberMarker({ bar, label, chartWidth }) {
   const { colours } = useTheme();
   const centreX = bar.x + bar.width / 2;
   const labelX = Math.min(
-    Math.max(centreX, MARKER_LABEL_HALF_WIDTH),
+    Math.max(centreX, Y_AXIS_WIDTH + MARKER_LABEL_HALF_WIDTH),
     chartWidth - MARKER_LABEL_HALF_WIDTH,
   );
   return (
@@ -59,9 +61,22 @@ function MemberMarker({ bar, label, chartWidth }) {
 }
 
 /** The histogram of `createHistogram`, with the marked bin labelled `markerLabel`. */
-export function DistributionChart({ bins, markedBinIndex, markerLabel, colour, description }) {
+export function DistributionChart({
+  bins,
+  binWidthPence,
+  markedBinIndex,
+  markerLabel,
+  colour,
+  description,
+}) {
   const { colours } = useTheme();
   const [width, setWidth] = useState(0);
+
+  // The library labels every nth bar from the first, which gives amounts such as £6k and £14k.
+  const maxLabelCount = (width - Y_AXIS_WIDTH) / X_LABEL_WIDTH;
+  const labelInterval = [1, 2, 5].find((interval) => bins.length / interval <= maxLabelCount) ?? 10;
+  const formatAxisLabel = (centrePence) =>
+    centrePence % (labelInterval * binWidthPence) === 0 ? formatCompactPounds(centrePence) : '';
 
   function renderBar({ bar }) {
     const isMarked = bar.dataIndex === markedBinIndex;
@@ -89,7 +104,8 @@ export function DistributionChart({ bins, markedBinIndex, markerLabel, colour, d
           height={CHART_HEIGHT}
           barWidthRatio={1}
           yTickCount={4}
-          formatXLabel={formatCompactPounds}
+          labelStrategy="show"
+          formatXLabel={formatAxisLabel}
           formatYLabel={formatCount}
           renderBar={renderBar}
           theme={{

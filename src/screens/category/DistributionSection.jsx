@@ -59,7 +59,7 @@ function DistributionCard({ rows, categoryTotal, profile }) {
   return (
     <Card>
       <View>
-        <Text role="heading" variant="strong">
+        <Text role="heading" variant="label">
           {title}
         </Text>
         <Text variant="caption" tone="secondary">
@@ -68,6 +68,7 @@ function DistributionCard({ rows, categoryTotal, profile }) {
       </View>
       <DistributionChart
         bins={distribution.bins}
+        binWidthPence={binWidthPence}
         markedBinIndex={distribution.markedBinIndex}
         markerLabel={`This MP: ${formatCompactPounds(amountPence)}`}
         colour={colour}

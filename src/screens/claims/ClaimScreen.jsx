@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { MEASURE_LABELS } from '../../../common/categories';
 import { formatClaimDescription, formatClaimStatus } from '../../../common/claimWording';
+import { formatDate } from '../../../common/dates';
 import { formatPence } from '../../../common/money';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -30,7 +32,7 @@ const UNKNOWN_CLAIM = {
 function ClaimHeadline({ claim }) {
   const { fill, bar } = useTheme().colours.measures[claim.category];
   const status = formatClaimStatus(claim);
-  const description = formatClaimDescription(claim);
+  const description = formatClaimDescription(claim, { isVerbatim: true });
   return (
     <Card fill={fill} style={styles.headline}>
       <View style={styles.titleRow}>
@@ -42,6 +44,9 @@ function ClaimHeadline({ claim }) {
       <Text variant="amount">{formatPence(claim.amountPence)}</Text>
       {status && <Badge variant="warning" text={status} />}
       <Text selectable>{description}</Text>
+      <Text variant="caption" tone="secondary">
+        {MEASURE_LABELS[claim.category]} · {formatDate(claim.date)}
+      </Text>
       {description.includes(REDACTION_MARK) && (
         <Text variant="caption" tone="secondary">
           {REDACTION_MARK} marks words that IPSA has withheld.
@@ -101,7 +106,7 @@ export function ClaimScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  headline: { gap: spacing.xs, padding: spacing.lg },
+  headline: { gap: spacing.xs },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
 });

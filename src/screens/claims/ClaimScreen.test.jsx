@@ -37,6 +37,12 @@ test.each([
   expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
 });
 
+test('the description keeps its transaction number', async () => {
+  renderClaim({ description: 'Quarterly bill [200000000-12]' });
+
+  expect(await screen.findByText(/Quarterly bill \[200000000-12\]/)).toBeOnTheScreen();
+});
+
 test('a redaction is explained', async () => {
   renderClaim({ description: 'Lock repair at [***]' });
 

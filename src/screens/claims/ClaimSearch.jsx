@@ -8,6 +8,7 @@ import { ClaimListSummary } from '../../components/claims/ClaimListSummary';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/SearchField';
 import { spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useYear } from '../../hooks/useYears';
 import { ClaimFilterBar } from './ClaimFilterBar';
 
@@ -16,11 +17,14 @@ const SEARCH_FAILURES = {
 };
 
 function describeCoverage({ searchedMemberCount }, { memberId }, year) {
-  const period = year.hasAnnualTotals ? year.id : `${year.id} so far (in progress)`;
-  const scope = memberId
-    ? `This MP’s claims for ${period}.`
-    : `Searched the claims of ${formatQuantity(searchedMemberCount, 'MP')} for ${period}.`;
-  return `${scope} Not all costs are itemised; annual totals are the official figures.`;
+  return [
+    !memberId && `Searched the claims of ${formatQuantity(searchedMemberCount, 'MP')}.`,
+    year.hasAnnualTotals
+      ? 'Not all costs are itemised; annual totals are the official figures.'
+      : 'The year is in progress, and not all costs are itemised.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 function NoMatchesState({ search, yearId }) {
@@ -52,6 +56,9 @@ export function ClaimSearch({ search, label, isSearchFocused }) {
   const { inputText, setInputText, filters, changeFilters, query } = search;
   const { year, yearId } = useYear();
   const matches = query.data?.matches;
+  useAnnouncement(
+    search.isFiltered && matches && `${formatQuantity(matches.claimCount, 'claim')} found`,
+  );
   const listRef = useRef(null);
   useScrollToTop(listRef);
   useEffect(() => {

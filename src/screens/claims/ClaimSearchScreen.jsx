@@ -7,7 +7,7 @@ export function ClaimSearchScreen() {
   const search = useClaimSearch();
   return (
     <Screen title="Claims" action={<YearButton />} query={search.query}>
-      <ClaimSearch search={search} label="Search all MPs’ claims" />
+      <ClaimSearch search={search} label="Search all claims" />
     </Screen>
   );
 }

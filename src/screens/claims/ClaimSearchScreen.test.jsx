@@ -37,7 +37,7 @@ test('the summary has the count, the sum and the number of members searched', as
   await renderSearch();
 
   expect(screen.getByText('1,204 itemised claims add up to £50,000.00')).toBeOnTheScreen();
-  expect(screen.getByText(/Searched the claims of 57 MPs for 2025-26/)).toBeOnTheScreen();
+  expect(screen.getByText(/Searched the claims of 57 MPs/)).toBeOnTheScreen();
 });
 
 test('a row names its member', async () => {

@@ -11,18 +11,18 @@ export function MemberClaimsScreen({ route }) {
   const { memberId, category, costType, isSearchFocused } = route.params;
   const profile = useMemberProfile(memberId).data;
   const search = useClaimSearch({ memberId, category, costType });
-  const MissingClaimsState = profile?.isMember ? NoClaimRowsState : NonMemberState;
+  const hasCosts = profile?.isMember || profile?.totalPence !== null;
 
   return (
     <Screen hasBackButton title={profile?.name} action={<YearButton />} query={search.query}>
       {profile?.hasClaimRows === false ? (
         <ScreenScrollView>
-          <MissingClaimsState profile={profile} />
+          {hasCosts ? <NoClaimRowsState profile={profile} /> : <NonMemberState profile={profile} />}
         </ScreenScrollView>
       ) : (
         <ClaimSearch
           search={search}
-          label="Search this MP’s claims"
+          label="Search their claims"
           isSearchFocused={isSearchFocused}
         />
       )}
