@@ -7,6 +7,7 @@ import {
   parseFinancialYear,
   UNSUPPORTED_YEAR_REASON,
 } from './financialYears.js';
+import { CHUNK_SIZE } from './parsers/text.js';
 import { ReleaseError } from './ReleaseError.js';
 
 const BOUNDARY_SETS = [2010, 2024];
@@ -98,7 +99,8 @@ export async function hashFiles(paths) {
   for (const path of paths) {
     hash.update(`${basename(path)}\0`);
     try {
-      for await (const bytes of createReadStream(path)) hash.update(bytes);
+      const fileStream = createReadStream(path, { highWaterMark: CHUNK_SIZE });
+      for await (const bytes of fileStream) hash.update(bytes);
     } catch (error) {
       throw new ReleaseError(`the file cannot be read (${error.code}).`, { path });
     }

@@ -123,6 +123,10 @@ describe('columns', () => {
     await assert.rejects(readCells({ Security: '£5.00' }), /line 2: .*"Security"/);
   });
 
+  it('ignores a copy of the member id in an unnamed last column', async () => {
+    assert.deepEqual(await readMeasures({ ...createTotalsRow(101), '': 101 }), await readCells());
+  });
+
   it('ignores an added column of notes', async () => {
     assert.deepEqual(await readCells({ Notes: 'Checked' }), await readCells());
   });

@@ -41,6 +41,12 @@ describe('readMembers', () => {
     );
   });
 
+  it('keeps a member whose party history is null', async () => {
+    const path = await writeHistory({ value: { ...peer.value, partyHistory: null } });
+    const [{ partyHistory }] = await readMembers([path]);
+    assert.equal(partyHistory[0].name, 'No party recorded');
+  });
+
   it('refuses two different histories of one member', async () => {
     const otherHistory = createHistory(101, [[1001, '2019-12-12', null]]);
     const paths = [await writeHistory(peer), await writeHistory(otherHistory)];

@@ -71,6 +71,18 @@ function createMemberTotals(memberId, rows, headings) {
   return { memberId, line: rows.at(-1).line, measures };
 }
 
+/** IPSA has published a file with stray copies of pID in an unnamed column. They are not amounts. */
+function assertNoUnknownAmount(row, unknownIndexes) {
+  for (const index of unknownIndexes) {
+    const text = row.getText(index);
+    if (/^[-£(\d,. ]*\d\)?$/.test(text) && text !== row.getText('pID')) {
+      throw row.createError(
+        describeUnknownColumn(row.header.names[index] || `number ${index + 1}`),
+      );
+    }
+  }
+}
+
 /** Two rows of one member are two seats in one year. Identical rows are a copying error. */
 function assertNotRepeated(row, earlierRows, headings) {
   const getSpendTexts = (anyRow) => headings.map(({ spendIndex }) => anyRow.getText(spendIndex));
@@ -93,12 +105,7 @@ export async function readAnnualTotals(path) {
   const rowsByMemberId = new Map();
 
   for await (const row of readCsvRows(header)) {
-    const amountIndex = unknownIndexes.find((index) =>
-      /^[-£(\d,. ]*\d\)?$/.test(row.getText(index)),
-    );
-    if (amountIndex !== undefined) {
-      throw row.createError(describeUnknownColumn(header.names[amountIndex]));
-    }
+    assertNoUnknownAmount(row, unknownIndexes);
     const memberId = row.parse('pID', parseId);
     const earlierRows = rowsByMemberId.get(memberId) ?? [];
     assertNotRepeated(row, earlierRows, headings);

@@ -50,9 +50,9 @@ function isBlank(cells) {
 function assertCellCount(row) {
   const { cells, header } = row;
   const namedColumnCount = header.names.findLastIndex(Boolean) + 1;
-  if (cells.length >= namedColumnCount && isBlank(cells.slice(namedColumnCount))) return;
+  if (cells.length >= namedColumnCount && isBlank(cells.slice(header.names.length))) return;
   throw row.createError(
-    `the row has ${cells.length} cells, but the header has ${namedColumnCount}. ` +
+    `the row has ${cells.length} cells, but the header has ${header.names.length}. ` +
       'The file is truncated or malformed.',
   );
 }

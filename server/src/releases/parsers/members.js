@@ -12,6 +12,12 @@ import {
 import { getInitials, getSortName } from './memberNames.js';
 
 const COMMONS = 1;
+const UNKNOWN_PARTY = {
+  fromDate: '1000-01-01',
+  name: 'No party recorded',
+  abbreviation: null,
+  colour: null,
+};
 
 const partyEntrySchema = z
   .object({
@@ -57,13 +63,19 @@ const membershipSchema = z
   }))
   .refine(({ fromDate, toDate }) => !toDate || toDate >= fromDate, 'it ends before it starts');
 
+/** Parliament's contract allows a null list, and a null `key` in any entry. Such entries say nothing. */
+function createListSchema(key, isRelevant = (value) => value !== null && value !== undefined) {
+  return z
+    .array(z.looseObject({}))
+    .nullable()
+    .transform((entries) => (entries ?? []).filter((entry) => isRelevant(entry[key])));
+}
+
 const historySchema = z.object({
   id: idSchema,
-  partyHistory: z.array(partyEntrySchema).min(1),
-  nameHistory: z.array(nameEntrySchema).min(1),
-  houseMembershipHistory: z
-    .array(z.looseObject({ house: z.int() }))
-    .transform((entries) => entries.filter(({ house }) => house === COMMONS))
+  partyHistory: createListSchema('party').pipe(z.array(partyEntrySchema)),
+  nameHistory: createListSchema('nameDisplayAs').pipe(z.array(nameEntrySchema).min(1)),
+  houseMembershipHistory: createListSchema('house', (house) => house === COMMONS)
     .pipe(z.array(membershipSchema))
     .refine(
       (entries) => new Set(entries.map(({ fromDate }) => fromDate)).size === entries.length,
@@ -94,7 +106,7 @@ function createMember({ id, partyHistory, nameHistory, houseMembershipHistory })
     name,
     sortName,
     initials: getInitials(name),
-    partyHistory: sortByFromDate(partyHistory),
+    partyHistory: partyHistory.length > 0 ? sortByFromDate(partyHistory) : [UNKNOWN_PARTY],
     memberships,
   };
 }

@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { ReleaseError } from '../ReleaseError.js';
 
-const CHUNK_SIZE = 256 * 1024;
+export const CHUNK_SIZE = 256 * 1024;
 const MAX_LINE_LENGTH = 5_000_000;
 const NOT_UTF8_REASON = 'the file is not UTF-8 text. In a spreadsheet, save it as "CSV UTF-8".';
 
