@@ -57,7 +57,7 @@ captureState(
 
 captureState('table-selecting', async ({ app, page }) => {
   await startOnTable(app);
-  await selectMembers(app, [MEMBERS.capitalCurrent]);
+  await selectMembers(app, [MEMBERS.capitalCurrent, MEMBERS.longName]);
   await searchMembers(page, '');
   await page.getByRole('checkbox', { name: /, 1st of/ }).click();
 });

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { MEASURES } from '../../../common/categories';
-import { formatMonth } from '../../../common/dates';
-import { CONTEXT_NOTE, formatTotalsDue, IPSA_NAME } from '../../../common/wording';
+import { formatTotalsDue } from '../../../common/wording';
 import { Button } from '../../components/Button';
+import { SourceNotice } from '../../components/claims/SourceNotice';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { SkeletonBlocks } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
 import { YearButton } from '../../components/YearButton';
 import { MAX_COMPARED_MEMBER_COUNT, MIN_COMPARED_MEMBER_COUNT } from '../../constants/comparison';
 import { useNationalTable } from '../../hooks/useNationalTable';
@@ -65,9 +66,11 @@ function Figures({ table, rows, onAdd }) {
       {MEASURES.map((measure) => (
         <MeasureCard key={measure} measure={measure} rows={rows} table={table} />
       ))}
-      <Notice
-        message={`A full bar is the highest amount of any MP. Source: ${IPSA_NAME}, ${formatMonth(table.releaseDate)}. ${CONTEXT_NOTE}: a higher or lower amount is not a measure of an MP’s work.`}
-      />
+      <Text variant="caption" tone="secondary">
+        A full bar is the highest amount of any MP. A higher or lower amount is not a measure of an
+        MP’s work.
+      </Text>
+      <SourceNotice releaseDate={table.releaseDate} />
     </>
   );
 }

@@ -4,11 +4,10 @@ import { CATEGORIES, MEASURE_LABELS } from '../../../common/categories';
 import { formatCompactPounds, formatShare, getShare } from '../../../common/money';
 import { LabelledValue } from '../../components/costs/LabelledValue';
 import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
 import { measureIcons, spacing } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 
-const CHART_SIZE = 168;
+const CHART_SIZE = 148;
 
 function describeSlice(amountPence, totalPence) {
   if (amountPence === null) return 'Not published';
@@ -37,15 +36,10 @@ export function CategoryDonut({ amountsPence }) {
           colorKey="colour"
           width={CHART_SIZE}
           height={CHART_SIZE}
-          innerRadiusRatio={0.7}
+          innerRadiusRatio={0.6}
           legend={false}
           sliceSeparator={{ visible: true, color: colours.card, width: 2 }}
           theme={{ background: colours.card }}
-          centerLabel={
-            <Text variant="heading" allowFontScaling={false}>
-              {formatCompactPounds(amountsPence.total)}
-            </Text>
-          }
         />
       </View>
       {slices.map(({ category, amountPence, colour }) => (

@@ -3,8 +3,10 @@ import { useCallback } from 'react';
 import { BackHandler, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { MIN_COMPARED_MEMBER_COUNT } from '../../constants/comparison';
 import { spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -13,7 +15,7 @@ import { createThemedStyles } from '../../hooks/useTheme';
 const PROMPT = 'Tick two or three MPs';
 
 /** The ticked `members`, below the list. Android's back button cancels the selection. */
-export function CompareBar({ members, onCompare, onCancel }) {
+export function CompareBar({ members, onRemove, onCompare, onCancel }) {
   const styles = useStyles();
   useAnnouncement(PROMPT);
   useFocusEffect(
@@ -34,14 +36,19 @@ export function CompareBar({ members, onCompare, onCancel }) {
           {PROMPT}
         </Text>
       ) : (
-        <View
-          accessible
-          role="img"
-          aria-label={`Selected: ${members.map(({ name }) => name).join(', ')}`}
-          style={styles.members}
-        >
+        <View style={styles.members}>
           {members.map((member) => (
-            <Avatar key={member.memberId} member={member} size={36} />
+            <Touchable
+              key={member.memberId}
+              label={`Untick ${member.name}`}
+              onPress={() => onRemove(member)}
+              style={styles.member}
+            >
+              <Avatar member={member} size={36} />
+              <View style={styles.removeMark}>
+                <Icon name="close-circle" size={16} tone="secondary" />
+              </View>
+            </Touchable>
           ))}
         </View>
       )}
@@ -49,6 +56,7 @@ export function CompareBar({ members, onCompare, onCancel }) {
         label="Compare"
         isDisabled={members.length < MIN_COMPARED_MEMBER_COUNT}
         onPress={onCompare}
+        style={styles.compareButton}
       />
     </View>
   );
@@ -66,5 +74,14 @@ const useStyles = createThemedStyles((colours) => ({
     borderTopColor: colours.border,
     backgroundColor: colours.card,
   },
-  members: { flex: 1, flexDirection: 'row', gap: spacing.xs },
+  compareButton: { paddingHorizontal: spacing.lg },
+  members: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  member: { justifyContent: 'center' },
+  removeMark: {
+    position: 'absolute',
+    top: 0,
+    right: 3,
+    borderRadius: 8,
+    backgroundColor: colours.card,
+  },
 }));

@@ -1,10 +1,9 @@
 import { View } from 'react-native';
-import { formatMonth } from '../../../common/dates';
 import { formatPence, formatWholePounds } from '../../../common/money';
-import { CONTEXT_NOTE, formatQuantity, IPSA_NAME } from '../../../common/wording';
+import { formatQuantity } from '../../../common/wording';
 import { Card } from '../../components/Card';
+import { SourceNotice } from '../../components/claims/SourceNotice';
 import { LabelledValue } from '../../components/costs/LabelledValue';
-import { Notice } from '../../components/Notice';
 import { PartyDot } from '../../components/PartyDot';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Sheet } from '../../components/Sheet';
@@ -82,9 +81,7 @@ export function OverviewSheet({ table, isVisible, onClose }) {
           />
         ))}
       </View>
-      <Notice
-        message={`Source: ${IPSA_NAME}, ${formatMonth(table.releaseDate)}. ${CONTEXT_NOTE}.`}
-      />
+      <SourceNotice releaseDate={table.releaseDate} />
     </Sheet>
   );
 }

@@ -108,6 +108,7 @@ export function TableScreen() {
       {isSelecting && (
         <CompareBar
           members={selection.members}
+          onRemove={selection.toggleMember}
           onCompare={openComparison}
           onCancel={selection.stopSelecting}
         />

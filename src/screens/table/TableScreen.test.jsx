@@ -165,6 +165,16 @@ describe('selecting members to compare', () => {
     expect(screen.getByText(/^You can compare up to 3 MPs/)).toBeOnTheScreen();
   });
 
+  test('a member hidden by the search can be unticked from the bar', async () => {
+    await renderTable();
+    await tickMembers(['Ada', 'Imogen']);
+    await search('pryce');
+
+    await press('Untick Ada Lowell');
+
+    expect(screen.getByRole('button', { name: 'Compare' })).toBeDisabled();
+  });
+
   test('a change of year ends the selection', async () => {
     await renderTable(serveTwoYears);
     await tickMembers(['Ada']);

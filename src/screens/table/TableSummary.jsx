@@ -57,7 +57,9 @@ export function TableSummary({ table, view, rows, isSelecting, onCompare }) {
     <View style={styles.summary}>
       {!hasAnnualTotals && <InProgressNotice />}
       {/* National figures above a subset of the rows would read as that subset's. */}
-      {table.overview && !isFiltered && <OverviewCard table={table} measure={view.measure} />}
+      {table.overview && !isFiltered && !isSelecting && (
+        <OverviewCard table={table} measure={view.measure} />
+      )}
       {rows.length > 0 && (
         <View>
           <View style={styles.toolbar}>
