@@ -496,6 +496,7 @@ components:
     ClaimStatus:
       name: status
       in: query
+      allowReserved: true
       schema: { $ref: '#/components/schemas/ClaimStatus' }
     ClaimSort:
       name: sort
@@ -991,8 +992,8 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/Claim' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
         matches:
-          description: Totals over all pages. Present on the first page, null on the others.
-          oneOf: [{ $ref: '#/components/schemas/ClaimMatches' }, { type: 'null' }]
+          $ref: '#/components/schemas/ClaimMatches'
+          description: Totals over all pages.
     CostTypeTotal:
       type: object
       required: [costType, claimCount, amountPence]

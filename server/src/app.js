@@ -23,6 +23,19 @@ import { createYearRouter } from './years/routes.js';
 
 export const OPENAPI_PATH = fileURLToPath(new URL('../openapi.yaml', import.meta.url));
 
+const HELMET_OPTIONS = {
+  // Portraits and exported files are public, and pages of other origins may embed them.
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+  // The API serves no HTML, so the policy allows nothing and the headers for pages are left out.
+  contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+};
+
 const ROUTER_FACTORIES = [
   createLookupRouter,
   createMemberRouter,
@@ -57,8 +70,7 @@ export function createApp({
   const app = express();
   app.set('trust proxy', config.trustedProxyCount);
   app.use(observeRequests({ logger, metrics }));
-  // Portraits and exported files are public, and pages of other origins may embed them.
-  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  app.use(helmet(HELMET_OPTIONS));
   app.use(compression());
   app.use(createRequestLimits(config));
   app.use(

@@ -61,7 +61,7 @@ export async function createClaimsCsv(database, parameters) {
 
   let position = null;
   do {
-    const claims = await findClaims(database, { filters, position, limit: BATCH_SIZE });
+    const claims = await findClaims(database, claimList, { position, limit: BATCH_SIZE });
     const rows = claims.map((claim) => Object.values(COLUMNS).map((getCell) => getCell(claim)));
     chunks.push(Buffer.from(formatCsvRows(rows)));
     position = claims.length === BATCH_SIZE ? getClaimPosition(claims.at(-1), filters.sort) : null;

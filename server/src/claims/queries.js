@@ -7,6 +7,7 @@ import { getIpsaUrl } from '../sources/links.js';
 import { getYear } from '../years/queries.js';
 
 const PAGE_SIZE = 50;
+const MIN_INDEX_ORDER_MATCH_COUNT = 5000;
 
 const DATE_KEY = { column: 'date', field: 'date', schema: dateSchema };
 const AMOUNT_KEY = { column: 'amount_pence', field: 'amountPence', schema: integerSchema };
@@ -48,35 +49,6 @@ function getFilterSql(filters) {
     .join(' AND ');
 }
 
-/** Checks the year and member of a list request and returns them with its filters. */
-export async function resolveClaimList(database, parameters) {
-  const { yearId, memberId, category, costType, status, q = '', sort = 'newest' } = parameters;
-  const year = await getYear(database, { yearId });
-  const member = memberId ? await getMember(database, { memberId }) : null;
-  const words = q.trim() || undefined;
-  const filters = { yearId: year.id, memberId, category, costType, status, q: words, sort };
-  return { year, member, filters };
-}
-
-export function getClaimPosition(claim, sort) {
-  return [claim[SORTS[sort].field], claim.id];
-}
-
-/** Returns up to `limit` claims that follow `position`, or the first ones if it is null. */
-export async function findClaims(database, { filters, position, limit }) {
-  const { column, direction } = SORTS[filters.sort];
-  const operator = direction === 'DESC' ? '<' : '>';
-  const positionSql = position ? `AND (${column}, id) ${operator} ($sortValue, $claimId)` : '';
-  const rows = await selectRows(
-    database,
-    `${SELECT_CLAIMS_SQL} AND ${getFilterSql(filters)} ${positionSql}
-     ORDER BY ${column} ${direction}, id ${direction}
-     LIMIT $limit`,
-    { bind: { ...filters, sortValue: position?.[0], claimId: position?.[1], limit } },
-  );
-  return rows.map(toClaim);
-}
-
 async function sumMatches(database, filters) {
   // claim_statistics has the sums for every combination of the other filters.
   const sourceSql =
@@ -94,22 +66,54 @@ async function sumMatches(database, filters) {
   return sums;
 }
 
+/** Checks the year and member of a list request. Returns them with its filters and totals. */
+export async function resolveClaimList(database, parameters) {
+  const { yearId, memberId, category, costType, status, q = '', sort = 'newest' } = parameters;
+  const year = await getYear(database, { yearId });
+  const member = memberId ? await getMember(database, { memberId }) : null;
+  const words = q.trim() || undefined;
+  const filters = { yearId: year.id, memberId, category, costType, status, q: words, sort };
+  const searchedMemberCount = member ? 1 : year.claimMemberCount;
+  const matches = { ...(await sumMatches(database, filters)), searchedMemberCount };
+  return { year, member, filters, matches };
+}
+
+export function getClaimPosition(claim, sort) {
+  return [claim[SORTS[sort].field], claim.id];
+}
+
+/** Returns up to `limit` claims of a list: those after `position`, or the first if it is null. */
+export async function findClaims(database, { filters, matches }, { position, limit }) {
+  if (matches.claimCount === 0) return [];
+  const { column, direction } = SORTS[filters.sort];
+  // Walking the date or amount index for a few matches reads most of the year. No index matches
+  // "+ 0", so PostgreSQL finds the matches first and then sorts them.
+  const sortKey = matches.claimCount < MIN_INDEX_ORDER_MATCH_COUNT ? `${column} + 0` : column;
+  const operator = direction === 'DESC' ? '<' : '>';
+  const positionSql = position ? `AND (${sortKey}, id) ${operator} ($sortValue, $claimId)` : '';
+  const rows = await selectRows(
+    database,
+    `${SELECT_CLAIMS_SQL} AND ${getFilterSql(filters)} ${positionSql}
+     ORDER BY ${sortKey} ${direction}, id ${direction}
+     LIMIT $limit`,
+    { bind: { ...filters, sortValue: position?.[0], claimId: position?.[1], limit } },
+  );
+  return rows.map(toClaim);
+}
+
 export async function listClaims(database, { cursor, ...parameters }) {
-  const { year, member, filters } = await resolveClaimList(database, parameters);
+  const claimList = await resolveClaimList(database, parameters);
+  const { filters, matches } = claimList;
   const positionSchema = z.tuple([SORTS[filters.sort].schema, z.string().regex(/^[\w-]+$/)]);
   const position = decodeCursor(cursor, { listIdentity: filters, positionSchema });
 
-  const [claims, sums] = await Promise.all([
-    findClaims(database, { filters, position, limit: PAGE_SIZE + 1 }),
-    position ? null : sumMatches(database, filters),
-  ]);
+  const claims = await findClaims(database, claimList, { position, limit: PAGE_SIZE + 1 });
   const page = createPage(claims, {
     pageSize: PAGE_SIZE,
     listIdentity: filters,
     getPosition: (claim) => getClaimPosition(claim, filters.sort),
   });
-  const searchedMemberCount = member ? 1 : year.claimMemberCount;
-  return { ...page, matches: sums && { ...sums, searchedMemberCount } };
+  return { ...page, matches };
 }
 
 /** Returns the itemised claims of `claimIds` in that order, omitting those that do not exist. */

@@ -88,6 +88,11 @@ for (const [description, q, expectedClaim] of [
   });
 }
 
+test('reads a plus sign in any filter as a space', async () => {
+  const query = 'status=Part+Paid&q=standing+desk&costType=Equipment+-+purchase';
+  assert.equal((await getBody(`${UNUSUAL_CLAIMS_PATH}?${query}`)).items.length, 1);
+});
+
 test('treats blank words as no filter', async () => {
   assert.deepEqual(await getBody('/claims', { q: '  ' }), await getBody('/claims'));
 });
