@@ -7,7 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
 
-export const THUMBNAIL_WIDTH = 76;
+export const THUMBNAIL_WIDTH = 72;
 
 /** A draft or an export. `kind` is "Draft", "PNG" or "PDF"; `timestamp` is an ISO date-time. */
 export function GraphicRow({ graphic, kind, timestamp, thumbnail, onOpen, onDelete }) {
@@ -19,10 +19,10 @@ export function GraphicRow({ graphic, kind, timestamp, thumbnail, onOpen, onDele
       <Touchable label={label} onPress={onOpen} style={styles.content}>
         <View aria-hidden>{thumbnail}</View>
         <View style={styles.text}>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={3}>
             {graphic.memberName}
           </Text>
-          <Text variant="small" tone="secondary">
+          <Text variant="caption" tone="secondary">
             {summary}
           </Text>
           <Text variant="caption" tone="secondary">
@@ -51,7 +51,7 @@ const useStyles = createThemedStyles((colours) => ({
     borderBottomWidth: 1,
     borderBottomColor: colours.border,
   },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14 },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, gap: 2 },
   deleteButton: { marginRight: -spacing.md },
 }));

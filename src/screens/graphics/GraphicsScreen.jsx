@@ -1,15 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { formatQuantity } from '../../../common/wording';
-import { isConnectionError } from '../../api/errors';
-import { Badge } from '../../components/Badge';
-import { Button } from '../../components/Button';
 import { ExportPreview } from '../../components/graphic/ExportPreview';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { SectionTitle } from '../../components/SectionTitle';
-import { useEntitlement } from '../../hooks/useEntitlement';
 import { useExportSync } from '../../hooks/useExports';
 import { useServices } from '../../services/ServicesContext';
 import { useDraftStore } from '../../stores/draftStore';
@@ -19,10 +13,10 @@ import { DeleteExportSheet } from './DeleteExportSheet';
 import { deleteUnusedFiles } from './deleteUnusedFiles';
 import { DraftThumbnail } from './DraftThumbnail';
 import { GraphicRow, THUMBNAIL_WIDTH } from './GraphicRow';
+import { GraphicsListHeader } from './GraphicsListHeader';
 import { NoGraphicsState } from './NoGraphicsState';
 
-function createSection(title, type, values) {
-  if (values.length === 0) return [];
+function toListItems({ title, type, values }) {
   return [
     { type: 'title', key: title, value: title },
     ...values.map((value) => ({ type, key: value.id, value })),
@@ -35,30 +29,13 @@ function deleteDraftWithUndo(draft) {
   showToast('Draft deleted.', { label: 'Undo', onPress: () => restoreDraft(draft) });
 }
 
-function SyncFailure({ syncQuery: { isPaused, error, refetch } }) {
-  if (!isPaused && !error) return null;
-  const isOffline = isPaused || isConnectionError(error);
-  return (
-    <Notice
-      icon={isOffline ? 'cloud-offline-outline' : undefined}
-      message={
-        isOffline
-          ? 'You’re offline. Showing what is saved on this phone.'
-          : 'We couldn’t check for recent exports. Showing what is saved on this phone.'
-      }
-    >
-      {!isOffline && <Button variant="text" label="Retry" onPress={() => refetch()} />}
-    </Notice>
-  );
-}
-
 export function GraphicsScreen({ navigation }) {
   const { fileStorage } = useServices();
   const drafts = useDraftStore((state) => state.drafts);
   const storedExports = useExportStore((state) => state.exports);
-  const credits = useEntitlement().data?.credits;
   const syncQuery = useExportSync({ isEnabled: useIsFocused() });
   const [exportToDelete, setExportToDelete] = useState(null);
+  const [selectedTitle, setSelectedTitle] = useState(null);
 
   useEffect(() => {
     // Runs once per launch, before any Undo can be pending. A failure only leaves files behind.
@@ -94,21 +71,27 @@ export function GraphicsScreen({ navigation }) {
       />
     ),
   };
-  const balance = credits > 0 && (
-    <Badge text={`${formatQuantity(credits, 'export')} left`} style={{ alignSelf: 'center' }} />
-  );
+  const sections = [
+    { title: 'Drafts', type: 'draft', values: drafts },
+    { title: 'Exports', type: 'export', values: storedExports },
+  ].filter(({ values }) => values.length > 0);
+  const selectedSection = sections.find(({ title }) => title === selectedTitle);
 
   return (
-    <Screen title="Graphics" action={balance}>
+    <Screen title="Graphics">
       <ScreenList
-        data={[
-          ...createSection('Drafts', 'draft', drafts),
-          ...createSection('Exports', 'export', storedExports),
-        ]}
+        data={(selectedSection ? [selectedSection] : sections).flatMap(toListItems)}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         renderItem={({ item }) => rowRenderers[item.type](item.value)}
-        ListHeaderComponent={<SyncFailure syncQuery={syncQuery} />}
+        ListHeaderComponent={
+          <GraphicsListHeader
+            syncQuery={syncQuery}
+            sections={sections}
+            selectedTitle={selectedTitle}
+            onSelectTitle={setSelectedTitle}
+          />
+        }
         ListEmptyComponent={<NoGraphicsState />}
       />
       <DeleteExportSheet storedExport={exportToDelete} onClose={() => setExportToDelete(null)} />
