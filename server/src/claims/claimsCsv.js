@@ -1,3 +1,6 @@
+import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
 import { MEASURE_LABELS } from '../../../common/categories.js';
 import { createMoneyCell, formatCsv, formatCsvRows } from '../../../common/csv.js';
 import { formatMonth } from '../../../common/dates.js';
@@ -53,20 +56,27 @@ function createHeaderRows(claimList) {
   ];
 }
 
-/** Returns `{ fileName, content }` for every row of the claim list that `parameters` describe. */
-export async function createClaimsCsv(database, parameters) {
-  const claimList = await resolveClaimList(database, parameters);
-  const { filters } = claimList;
-  const chunks = [Buffer.from(formatCsv(createHeaderRows(claimList)))];
-
+async function* generateCsvChunks(database, claimList) {
+  yield formatCsv(createHeaderRows(claimList));
+  const cellGetters = Object.values(COLUMNS);
   let position = null;
   do {
     const claims = await findClaims(database, claimList, { position, limit: BATCH_SIZE });
-    const rows = claims.map((claim) => Object.values(COLUMNS).map((getCell) => getCell(claim)));
-    chunks.push(Buffer.from(formatCsvRows(rows)));
-    position = claims.length === BATCH_SIZE ? getClaimPosition(claims.at(-1), filters.sort) : null;
+    yield formatCsvRows(claims.map((claim) => cellGetters.map((getCell) => getCell(claim))));
+    const isFullBatch = claims.length === BATCH_SIZE;
+    position = isFullBatch ? getClaimPosition(claims.at(-1), claimList.filters.sort) : null;
   } while (position);
+}
 
-  const fileName = `claims-${filters.memberId ?? 'all-mps'}-${filters.yearId}.csv`;
-  return { fileName, content: Buffer.concat(chunks) };
+/**
+ * Returns `{ fileName, gzipContent }` for every row of the list that `parameters` describe. The
+ * file is held compressed, because a whole year is about 20 MB of text.
+ */
+export async function createClaimsCsv(database, parameters) {
+  const claimList = await resolveClaimList(database, parameters);
+  const { memberId, yearId } = claimList.filters;
+  return {
+    fileName: `claims-${memberId ?? 'all-mps'}-${yearId}.csv`,
+    gzipContent: await pipeline(generateCsvChunks(database, claimList), createGzip(), buffer),
+  };
 }

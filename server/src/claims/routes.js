@@ -1,3 +1,4 @@
+import { createGunzip } from 'node:zlib';
 import { Router } from 'express';
 import { getReadParameters, serveCachedJson } from '../http/cachedJson.js';
 import { createClaimsCsv } from './claimsCsv.js';
@@ -14,14 +15,19 @@ export function createClaimRouter(dependencies) {
 
   router.get('/claims/csv', async (request, response) => {
     const { parameters, cacheKey } = getReadParameters(request);
-    const { fileName, content } = await releaseCache.readRelease((getCached) =>
+    const { fileName, gzipContent } = await releaseCache.readRelease((getCached) =>
       getCached(
         cacheKey,
         () => createClaimsCsv(database, parameters),
-        (file) => file.content.length,
+        (file) => file.gzipContent.length,
       ),
     );
-    response.set('Cache-Control', 'no-cache').attachment(fileName).send(content);
+    response.set('Cache-Control', 'no-cache').vary('Accept-Encoding').attachment(fileName);
+    if (request.acceptsEncodings('gzip')) {
+      response.set('Content-Encoding', 'gzip').send(gzipContent);
+    } else {
+      createGunzip().end(gzipContent).pipe(response);
+    }
   });
 
   router.get('/claims', serveCachedJson(dependencies, listClaims));

@@ -20,11 +20,12 @@ function getEntryByteCount(entry) {
 }
 
 /** Brotli's best level is 30% smaller than gzip but takes seconds, so no request waits for it. */
-function addBrotliCopy(entry, log) {
-  brotliCompress(entry.json).then(
-    (brotliJson) => (entry.brotliJson = brotliJson),
-    (error) => log.error({ err: error }, 'Brotli compression failed'),
-  );
+async function addBrotliCopy(entry, log) {
+  try {
+    entry.brotliJson = await brotliCompress(entry.json);
+  } catch (error) {
+    log.error({ err: error }, 'Brotli compression failed');
+  }
 }
 
 async function sendEntry(request, response, entry) {
@@ -51,6 +52,9 @@ export function getReadParameters(request) {
  * until the release changes. Set `storesBrotli` only for a route with few distinct bodies.
  */
 export function serveCachedJson({ database, releaseCache }, loadBody, { storesBrotli } = {}) {
+  // One job at a time, which leaves the rest of Node's thread pool to requests.
+  let brotliQueue = Promise.resolve();
+
   return async (request, response) => {
     const { parameters, cacheKey } = getReadParameters(request);
     let loadedBody;
@@ -66,7 +70,7 @@ export function serveCachedJson({ database, releaseCache }, loadBody, { storesBr
     response.set({ 'Cache-Control': 'no-cache', ETag: entry.etag });
     if (!loadedBody) return sendEntry(request, response, entry);
 
-    if (storesBrotli) addBrotliCopy(entry, request.log);
+    if (storesBrotli) brotliQueue = brotliQueue.then(() => addBrotliCopy(entry, request.log));
     // A new body goes through `json`, where the OpenAPI validator can check it.
     response.json(loadedBody);
   };

@@ -50,3 +50,10 @@ test('keeps a description that starts with = as text', () => {
 test('keeps a negative amount as a number', () => {
   assert.equal(findRecord(UNUSUAL_CLAIMS.refund.details)['Amount (£)'], '-62.15');
 });
+
+test('sends the same text to a client that cannot decompress', async () => {
+  const query = { memberId: MEMBERS.unusualClaims.id, category: 'office' };
+  const response = await download(query).set('Accept-Encoding', 'identity');
+  assert.equal(response.get('Content-Encoding'), undefined);
+  assert.equal(response.text, memberFile.text);
+});
