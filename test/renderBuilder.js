@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { BuilderScreen } from '../src/screens/builder/BuilderScreen';
 import { createClaim, createClaimPage } from './claimFactories';
 import { createProfile } from './factories';
@@ -32,6 +32,7 @@ export async function renderBuilder({ routes, services } = {}) {
     services: { fileStorage, billing: createTestBilling(), ...services },
   });
   await screen.findByRole('button', { name: 'Export PNG' });
+  await waitFor(() => expect(result.queryClient.isFetching()).toBe(0));
   return { ...result, fileStorage };
 }
 

@@ -1,19 +1,32 @@
 import { alignBaselines, createRectBlock, createTextBlock, stackBlocks } from './blocks.js';
 import { CONTENT_WIDTH, FONTS, PAGE_MARGIN } from './page.js';
+import { measureParagraph } from './text.js';
 
-const AMOUNT_WIDTH = 230;
+const TITLE_SIZE = 29;
+const DETAIL_SIZE = 23;
 const COLUMN_GAP = 24;
 
-function layOutClaim(claim, { theme, scale, maxDetailLineCount }) {
-  const amountWidth = AMOUNT_WIDTH * scale;
+/** The width at scale 1 of the right-hand column, which leaves the rest to the descriptions. */
+function measureAmountColumn(claims) {
+  const measure = (text, size) => measureParagraph(text ?? '', FONTS.semibold).width * size;
+  return Math.max(
+    ...claims.flatMap(({ amount, status, claimedAmount }) => [
+      measure(amount, TITLE_SIZE),
+      measure(status, DETAIL_SIZE),
+      measure(claimedAmount, DETAIL_SIZE),
+    ]),
+  );
+}
+
+function layOutClaim(claim, amountWidth, { theme, scale, maxDetailLineCount }) {
   const textColumn = { width: CONTENT_WIDTH - amountWidth - COLUMN_GAP };
   const amountColumn = {
     x: PAGE_MARGIN + CONTENT_WIDTH - amountWidth,
     width: amountWidth,
     anchor: 'end',
   };
-  const titleStyle = { size: 29 * scale, minSize: 24 * scale, fill: theme.text };
-  const detailStyle = { size: 23 * scale, fill: theme.secondaryText };
+  const titleStyle = { size: TITLE_SIZE * scale, fill: theme.text };
+  const detailStyle = { size: DETAIL_SIZE * scale, fill: theme.secondaryText };
   const statusStyle = claim.isStatusEmphasised
     ? { ...detailStyle, font: FONTS.semibold, fill: theme.text }
     : detailStyle;
@@ -24,6 +37,7 @@ function layOutClaim(claim, { theme, scale, maxDetailLineCount }) {
         ...textColumn,
         ...titleStyle,
         font: FONTS.medium,
+        minSize: 24 * scale,
         maxLineCount: 2,
       }),
       createTextBlock(claim.detail, {
@@ -36,7 +50,7 @@ function layOutClaim(claim, { theme, scale, maxDetailLineCount }) {
       createTextBlock(claim.amount, { ...amountColumn, ...titleStyle, font: FONTS.semibold }),
       createTextBlock(claim.status, { ...amountColumn, ...statusStyle }),
       claim.claimedAmount &&
-        createTextBlock(claim.claimedAmount, { ...amountColumn, ...detailStyle, minSize: 14 }),
+        createTextBlock(claim.claimedAmount, { ...amountColumn, ...detailStyle }),
     ]),
   ]);
 }
@@ -44,12 +58,13 @@ function layOutClaim(claim, { theme, scale, maxDetailLineCount }) {
 /** The body of the claim list. `rowPadding` widens the gaps around each rule. */
 export function layOutClaimRows({ claims, claimsHeading }, style, rowPadding) {
   const { theme, scale } = style;
+  const amountWidth = Math.ceil(measureAmountColumn(claims) * scale) + 1;
   return stackBlocks(
     [
       createTextBlock(claimsHeading, { font: FONTS.semibold, size: 27 * scale, fill: theme.text }),
       ...claims.flatMap((claim) => [
         createRectBlock({ height: 1.5, fill: theme.rule }),
-        layOutClaim(claim, style),
+        layOutClaim(claim, amountWidth, style),
       ]),
     ],
     10 * scale + rowPadding / 3,

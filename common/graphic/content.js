@@ -2,13 +2,12 @@
 
 import { CATEGORIES, MEASURE_LABELS } from '../categories.js';
 import { formatClaimDescription, formatClaimStatus, STATUS_LABELS } from '../claimWording.js';
-import { formatDate, formatMonth } from '../dates.js';
+import { formatDate, formatMonth, formatPeriod } from '../dates.js';
 import { formatCount, formatPence, formatShare, formatWholePounds, getShare } from '../money.js';
 import {
   CLOSING_COSTS_NOTE,
   formatPartYearLabel,
   formatQuantity,
-  formatService,
   IPSA_NAME,
   SALARY_NOTE,
 } from '../wording.js';
@@ -37,7 +36,7 @@ function getMemberLines({ draft: { details }, profile }) {
   return [
     details.constituency && `${role} for ${profile.constituency}`,
     details.party && profile.party,
-    !profile.isCurrentMember && formatService(profile.servicePeriods),
+    !profile.isCurrentMember && `MP from ${profile.servicePeriods.map(formatPeriod).join(' and ')}`,
   ].filter(Boolean);
 }
 

@@ -17,20 +17,13 @@ const BODY_LAYOUTS = {
 
 /** Tried in order until the content fits. Text shrinks before a claim's description is cut. */
 const DENSITIES = [
-  { scale: 1.24, maxDetailLineCount: 8 },
-  { scale: 1.12, maxDetailLineCount: 8 },
-  { scale: 1, maxDetailLineCount: 8 },
-  { scale: 0.94, maxDetailLineCount: 8 },
-  { scale: 0.88, maxDetailLineCount: 8 },
-  { scale: 0.82, maxDetailLineCount: 8 },
-  { scale: 0.82, maxDetailLineCount: 3 },
-  { scale: 0.82, maxDetailLineCount: 2 },
-  { scale: 0.74, maxDetailLineCount: 2 },
+  ...[1.24, 1.12, 1, 0.92, 0.84, 0.76].map((scale) => ({ scale, maxDetailLineCount: Infinity })),
+  ...[5, 3, 2].map((maxDetailLineCount) => ({ scale: 0.76, maxDetailLineCount })),
   { scale: 0.68, maxDetailLineCount: 1 },
 ];
 
 const VERTICAL_MARGIN = PAGE_MARGIN - 12;
-const MIN_SECTION_GAP = 32;
+const MIN_SECTION_GAP = 42;
 const MAX_EXTRA_SECTION_GAP = 64;
 const MAX_ROW_PADDING = 64;
 

@@ -42,7 +42,7 @@ describe.each(LAYOUTS)('%s with every detail switched off', (layout) => {
   test('keeps the context of a member who left during the year', () => {
     expect(getLines({ ...options, profile: FORMER_MEMBER })).toEqual(
       expect.arrayContaining([
-        'MP 7 May 2015 to 14 Oct 2025',
+        'MP from 7 May 2015 to 14 Oct 2025',
         'Part year: 1 Apr 2025 to 14 Oct 2025',
         'Includes costs of closing the office after leaving',
       ]),
@@ -178,7 +178,7 @@ test('alt text carries the figures and their context', () => {
   const input = buildGraphicInput({ draft: { categories: ['travel'] }, profile: FORMER_MEMBER });
 
   expect(getAltText(input)).toBe(
-    'Bar chart for Imogen Thackeray, Former MP for Eastmere North, Harbour Party, MP 7 May 2015 ' +
+    'Bar chart for Imogen Thackeray, Former MP for Eastmere North, Harbour Party, MP from 7 May 2015 ' +
       'to 14 Oct 2025. Staffing and business costs, 2025-26: £350,000.00. Part year: 1 Apr 2025 ' +
       'to 14 Oct 2025. Includes costs of closing the office after leaving. Includes staff pay. ' +
       'This is not the MP’s salary. Typical full year for an MP (median): £310,000. Travel: ' +

@@ -1,7 +1,7 @@
 import { ADVANCE_WIDTHS } from './fontMetrics.js';
 import { FONTS } from './page.js';
 
-const ELLIPSIS = '…';
+export const ELLIPSIS = '…';
 const MISSING_GLYPH = '□';
 
 /** The metrics omit kerning, which nearly always narrows a line but can widen it slightly. */

@@ -7,7 +7,7 @@ import { getMemberProfile } from '../../src/members/queries.js';
 import { findLayoutProblems } from './findLayoutProblems.js';
 
 /** This logo fills the largest frame, so it leaves the least room for text. */
-const LOGO_SIZES = [null, { width: 400, height: 260 }];
+const LARGEST_LOGO_SIZE = { width: 400, height: 260 };
 
 async function findLongestClaims(database, { memberId, yearId }) {
   const rows = await database.models.Claim.findAll({
@@ -21,10 +21,10 @@ async function findLongestClaims(database, { memberId, yearId }) {
 }
 
 /**
- * Lays out every member and year in every layout, with the member's longest claims, and with and
- * without a logo. Returns `{ graphicCount, problems }`.
+ * Lays out every member and year in every layout, with the member's longest claims, once for each
+ * of `logoSizes`. Returns `{ graphicCount, problems }`.
  */
-export async function checkLayouts(database) {
+export async function checkLayouts(database, { logoSizes = [null, LARGEST_LOGO_SIZE] } = {}) {
   const { isSample } = await getCurrentRelease(database);
   const config = { graphicPortraitsEnabled: true, isSampleData: isSample };
   const memberYears = await database.models.MemberYear.findAll({
@@ -40,7 +40,7 @@ export async function checkLayouts(database) {
     if (getUnavailableReason(profile)) continue;
     const claims = profile.itemisedClaimCount ? await findLongestClaims(database, memberYear) : [];
     for (const layout of LAYOUTS) {
-      for (const logoSize of LOGO_SIZES) {
+      for (const logoSize of logoSizes) {
         const draft = { ...createDefaultDraft(memberYear), layout };
         const primitives = layOutGraphic({ draft, profile, claims, config, logoSize });
         const location = `member ${profile.id}, ${profile.yearId}, ${layout}`;

@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import sharp from 'sharp';
 import { ServiceUnavailableError } from '../http/errors.js';
@@ -7,12 +8,13 @@ import { ServiceUnavailableError } from '../http/errors.js';
 const DEFAULT_THREAD_COUNT = availableParallelism() >= 4 ? 2 : 1;
 
 /**
- * Starts a pool of worker threads. `timeoutMs` covers queueing and rendering, and on expiry the
- * thread is terminated. At most `maxQueueLength` renders wait for a thread.
+ * Starts a pool of worker threads. At most `maxQueueLength` renders wait for a thread, each for at
+ * most `maxWaitMs`. A render that then runs longer than `timeoutMs` has its thread terminated.
  */
 export function createRenderer({
   threadCount = DEFAULT_THREAD_COUNT,
   maxQueueLength = 32,
+  maxWaitMs = 10_000,
   timeoutMs = 15_000,
 } = {}) {
   // No two renders share an input, so the operation cache of libvips would only hold memory.
@@ -23,23 +25,32 @@ export function createRenderer({
     minThreads: threadCount,
     maxThreads: threadCount,
   });
-  let pendingCount = 0;
+  // The queue is outside the pool so that waiting does not count towards `timeoutMs`. Otherwise an
+  // overload would terminate every thread just after its render started, and none would finish.
+  const enqueue = pLimit(threadCount);
 
-  /** Resolves to the file's bytes. `graphicInput` comes from `loadGraphicInput`. */
-  async function render(graphicInput, format) {
-    if (pendingCount >= threadCount + maxQueueLength) {
-      throw new ServiceUnavailableError('renderer_busy', 'The render queue is full.');
-    }
+  async function runWithTimeout(task) {
     const signal = AbortSignal.timeout(timeoutMs);
-    pendingCount += 1;
     try {
-      return Buffer.from(await pool.run({ graphicInput, format }, { signal }));
+      return Buffer.from(await pool.run(task, { signal }));
     } catch (error) {
       if (!signal.aborted) throw error;
       throw new ServiceUnavailableError('render_timeout', `Rendering exceeded ${timeoutMs} ms.`);
-    } finally {
-      pendingCount -= 1;
     }
+  }
+
+  /** Resolves to the file's bytes. `graphicInput` comes from `loadGraphicInput`. */
+  async function render(graphicInput, format) {
+    if (enqueue.activeCount + enqueue.pendingCount >= threadCount + maxQueueLength) {
+      throw new ServiceUnavailableError('renderer_busy', 'The render queue is full.');
+    }
+    const enqueueTime = performance.now();
+    return enqueue(() => {
+      if (performance.now() - enqueueTime > maxWaitMs) {
+        throw new ServiceUnavailableError('renderer_busy', `The render waited ${maxWaitMs} ms.`);
+      }
+      return runWithTimeout({ graphicInput, format });
+    });
   }
 
   return { render, close: () => pool.destroy() };

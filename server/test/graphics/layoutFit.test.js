@@ -95,7 +95,9 @@ test('every member and year of the sample release fits', async (context) => {
   const { database, drop } = await createSampleDatabase();
   context.after(drop);
 
-  const { graphicCount, problems } = await checkLayouts(database);
+  const { graphicCount, problems } = await checkLayouts(database, {
+    logoSizes: [LOGO_SIZES.largest],
+  });
 
   assert.deepEqual(problems, []);
   assert.ok(graphicCount > 650 * LAYOUTS.length, `graphicCount=${graphicCount}`);

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
 import sharp from 'sharp';
 import { extractText, getDocumentProxy } from 'unpdf';
 import { buildClaim, buildGraphicInput } from '../../../common/graphic/fixtures.js';
@@ -118,6 +119,7 @@ test('a render beyond the queue limit is refused, and the others finish', async 
   const smallRenderer = createRenderer({
     threadCount: 1,
     maxQueueLength: 1,
+    maxWaitMs: TEST_TIMEOUT_MS,
     timeoutMs: TEST_TIMEOUT_MS,
   });
   context.after(() => smallRenderer.close());
@@ -132,8 +134,23 @@ test('a render beyond the queue limit is refused, and the others finish', async 
   );
 });
 
-test('a render that exceeds timeoutMs is rejected and frees its queue slot', async (context) => {
-  const shortTimeoutRenderer = createRenderer({ threadCount: 1, maxQueueLength: 0, timeoutMs: 1 });
+test('a render that waited beyond maxWaitMs is refused without running', async (context) => {
+  const options = { threadCount: 1, maxWaitMs: 1000, timeoutMs: TEST_TIMEOUT_MS };
+  const busyRenderer = createRenderer(options);
+  context.after(() => busyRenderer.close());
+  const clock = context.mock.method(performance, 'now', () => 0);
+  const runningRender = busyRenderer.render(buildRenderInput(), 'pdf');
+  const waitingRender = busyRenderer.render(buildRenderInput(), 'pdf');
+  await setImmediate();
+
+  clock.mock.mockImplementation(() => 1001);
+
+  await assert.rejects(waitingRender, { code: 'renderer_busy' });
+  assert.match((await runningRender).toString('latin1'), /^%PDF/);
+});
+
+test('a render that exceeds timeoutMs is rejected, and does not block the next', async (context) => {
+  const shortTimeoutRenderer = createRenderer({ threadCount: 1, timeoutMs: 1 });
   context.after(() => shortTimeoutRenderer.close());
   const expectedError = { status: 503, code: 'render_timeout' };
 

@@ -82,6 +82,16 @@ test('a claim that a revised release removed is named and left out', async () =>
   expect(getAltText()).not.toContain('Cost type 2');
 });
 
+test('descriptions that do not fit are reported as cut short', async () => {
+  const description = 'Repairs to the office roof. '.repeat(30);
+  const claims = CLAIMS.slice(0, 5).map((claim) => ({ ...claim, description }));
+  storeClaimListDraft(claims);
+
+  await renderBuilder({ routes: { 'GET /claims/batch': { items: claims } } });
+
+  expect(screen.getByText('Long descriptions are cut short')).toBeOnTheScreen();
+});
+
 test('another year starts a copy without the claims', async () => {
   storeClaimListDraft(CLAIMS.slice(0, 2));
   await renderBuilder();

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { formatDate } from '../../../common/dates';
 import { MAX_CLAIM_COUNT } from '../../../common/graphic/draft';
+import { ELLIPSIS } from '../../../common/graphic/text';
 import { formatPence } from '../../../common/money';
 import { formatQuantity } from '../../../common/wording';
 import { Button } from '../../components/Button';
@@ -34,14 +35,22 @@ function NoClaimsNotice({ profile }) {
   );
 }
 
-export function ClaimOptions({ profile, claims, onChange, onOpenPicker }) {
+export function ClaimOptions({ profile, claims, graphic, onChange, onOpenPicker }) {
   if (profile.itemisedClaimCount === 0) return <NoClaimsNotice profile={profile} />;
+  const isTruncated = graphic.primitives.some(({ text }) => text?.endsWith(ELLIPSIS));
   return (
     <View>
       <SectionTitle
         title={`Claims (${claims.length} of ${MAX_CLAIM_COUNT})`}
         action={<Button variant="text" label="Choose claims" onPress={onOpenPicker} />}
       />
+      {isTruncated && (
+        <Notice
+          variant="warning"
+          title="Long descriptions are cut short"
+          message="Choose fewer claims to show each one in full."
+        />
+      )}
       {claims.map((claim) => (
         <ClaimRow
           key={claim.id}

@@ -63,6 +63,7 @@ export function DraftEditor({ draft, profile, config, onChange, onStartNewDraft 
             <ClaimOptions
               profile={profile}
               claims={claims}
+              graphic={graphic}
               onChange={onChange}
               onOpenPicker={() => setIsPickingClaims(true)}
             />
