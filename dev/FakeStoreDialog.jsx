@@ -45,7 +45,7 @@ export function FakeStoreDialog() {
           <Text role="heading" variant="heading" align="center">
             Test store
           </Text>
-          <Text variant="small" tone="secondary" align="center">
+          <Text variant="small" tone="secondary" align="center" style={styles.summary}>
             {`${findProduct(request.productId).name}, ${request.price}. No money is taken.`}
           </Text>
           {FAKE_OUTCOMES.map(({ id, label }) => (
@@ -65,5 +65,6 @@ export function FakeStoreDialog() {
 const useStyles = createThemedStyles((colours) => ({
   backdrop: { justifyContent: 'center', padding: spacing.xl, backgroundColor: colours.backdrop },
   dialog: { flexGrow: 0, borderRadius: radii.sheet, backgroundColor: colours.card },
+  summary: { marginBottom: spacing.sm },
   content: { gap: spacing.xs, padding: spacing.page },
 }));

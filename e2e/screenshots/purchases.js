@@ -49,3 +49,9 @@ captureState('purchase-switched-off', async ({ app, server }) => {
   await app.press(/^Buy Pack/);
   await expect(app.getText(/^Credits are not on sale/)).toBeVisible();
 });
+
+captureState('purchase-test-store', async ({ app }) => {
+  await openPurchaseSheet(app);
+  await app.press(/^Buy Pack/);
+  await expect(app.getButton('Approve')).toBeVisible();
+});

@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet } from 'react-native';
 import { PRODUCTS } from '../../../common/products';
 import { isConnectionError } from '../../api/errors';
+import { spacing } from '../../constants/theme';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useBuyProduct, useStorePrices } from '../../hooks/usePurchases';
@@ -8,6 +10,7 @@ import { useRemoteConfig } from '../../hooks/useRemoteConfig';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
+import { Text } from '../Text';
 import { ProductOffer } from './ProductOffer';
 import { PURCHASE_NOTICES } from './purchaseNotices';
 import { RestorePurchasesButton } from './RestorePurchasesButton';
@@ -76,14 +79,15 @@ function PurchaseOptions() {
 /** Sells credits to an install that has none. The parent hides the sheet in `onCredited`. */
 export function PurchaseSheet({ isVisible, onClose, onCredited }) {
   return (
-    <Sheet
-      isVisible={isVisible}
-      onClose={onClose}
-      title="Save and share your graphic"
-      description="Each credit is one PNG or PDF. Credits never expire, and a failed export costs nothing."
-    >
+    <Sheet isVisible={isVisible} onClose={onClose} title="Save and share your&nbsp;graphic">
+      {/* Not the sheet's `description`, which does not scroll and fills a small phone at 200% text. */}
+      <Text variant="small" tone="secondary" style={styles.terms}>
+        Each credit is one PNG or PDF. Credits never expire, and a failed export costs nothing.
+      </Text>
       {isVisible && <CreditObserver onCredited={onCredited} />}
       <PurchaseOptions />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ terms: { marginTop: -spacing.sm, marginBottom: spacing.xs } });

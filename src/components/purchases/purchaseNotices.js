@@ -17,7 +17,7 @@ export const PURCHASE_NOTICES = {
     icon: 'time-outline',
     title: 'Purchase pending',
     message:
-      'The store has not finished with your purchase. Any credits are added as soon as it does, even if you close the app.',
+      'The store has not finished with your purchase. Once it has, any credits are added here or when you next open the app.',
   },
   declined: {
     variant: 'error',
@@ -41,7 +41,7 @@ export const PURCHASE_NOTICES = {
     icon: 'time-outline',
     title: 'Your payment is safe',
     message:
-      'We could not confirm it yet, so there is no need to pay again. Tap Restore purchases in a moment, or we will keep trying.',
+      'There is no need to pay again. We could not confirm it just now: tap Restore purchases in a moment to get your credits.',
   },
   refused: {
     variant: 'error',
