@@ -40,7 +40,9 @@ test('a payment appears below the interest that names its payer', async ({ app }
   await openProfileTab(app, MEMBERS.heldAcrossElection, 'Interests');
 
   const parentBox = await app.getText(INTERESTS.parent.summary).boundingBox();
-  const paymentBox = await app.getText(INTERESTS.payment.summary).boundingBox();
+  const paymentBox = await app
+    .getText('Payment received on 12 October 2026 · £350.00')
+    .boundingBox();
 
   expect(paymentBox.y).toBeGreaterThan(parentBox.y);
 });

@@ -36,10 +36,11 @@ export function Chip({
 }
 
 /** One row of chips that scrolls sideways, edge to edge, inside a parent with page padding. */
-export function ChipRow({ children, style }) {
+export function ChipRow({ ref, children, style }) {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

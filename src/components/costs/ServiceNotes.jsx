@@ -1,29 +1,23 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { createThemedStyles } from '../../hooks/useTheme';
+import { Icon } from '../Icon';
 import { Text } from '../Text';
 
-/** The `serviceNotes` of `describeTableRow`, compact enough for a list row. */
+/** The `serviceNotes` of `describeTableRow`. In an election year, most rows have them. */
 export function ServiceNotes({ notes }) {
-  const styles = useStyles();
   if (notes.length === 0) return null;
   return (
     <View style={styles.notes}>
-      {notes.map((note) => (
-        <Text key={note} variant="caption">
-          {note}
-        </Text>
-      ))}
+      <Icon name="time-outline" size={14} tone="secondary" style={styles.icon} />
+      <Text variant="caption" tone="secondary" style={styles.text}>
+        {notes.join('\n')}
+      </Text>
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colours) => ({
-  notes: {
-    alignSelf: 'flex-start',
-    paddingHorizontal: spacing.sm,
-    paddingVertical: 3,
-    borderRadius: spacing.sm,
-    backgroundColor: colours.warning,
-  },
-}));
+const styles = StyleSheet.create({
+  notes: { flexDirection: 'row', gap: spacing.xs },
+  icon: { marginTop: 2 },
+  text: { flex: 1 },
+});

@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { describeDates, describeTerms } from './describeInterest';
+import { describeDates, describeTerms, formatSummary } from './describeInterest';
 
 const COLLAPSED_PAYMENT_COUNT = 3;
 /** Some entries have no title, only a paragraph, which is hard to read in bold. */
@@ -18,7 +18,7 @@ function InterestDetails({ interest, summaryVariant }) {
   return (
     <View accessible style={styles.details}>
       <Text variant={interest.summary.length > MAX_TITLE_LENGTH ? 'small' : summaryVariant}>
-        {interest.summary}
+        {formatSummary(interest.summary)}
       </Text>
       {interest.description && <Text variant="small">{interest.description}</Text>}
       {terms !== '' && <Text variant="caption">{terms}</Text>}

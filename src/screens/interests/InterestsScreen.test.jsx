@@ -55,6 +55,7 @@ async function renderInterests(items, overrides) {
     props: { memberId: 7 },
     routes: { 'GET /members/7': createProfile(), 'GET /members/7/interests': register },
   });
+  await screen.findByRole('heading', { name: 'Imogen Tarrant' });
   await screen.findByRole('link', { name: 'Official register' });
 }
 
@@ -91,6 +92,12 @@ test('a regular payment states its period, which the summary omits', async () =>
   await renderInterests([createInterest(), payment]);
 
   expect(screen.getByText('£1,200.00 a month · 6 hours a week')).toBeOnTheScreen();
+});
+
+test('the separator before an amount does not look like a minus sign', async () => {
+  await renderInterests([createInterest({ summary: 'The Harbury Post - £350.00' })]);
+
+  expect(screen.getByText('The Harbury Post · £350.00')).toBeOnTheScreen();
 });
 
 test('a published date is not called a registered date', async () => {

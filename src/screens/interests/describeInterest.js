@@ -25,6 +25,11 @@ function describeHours({ hoursWorked, hoursPeriod }) {
   return appendPeriod(`${hoursWorked} ${hoursWorked === 1 ? 'hour' : 'hours'}`, hoursPeriod);
 }
 
+/** The register writes "Donor - £350.00", where the hyphen reads as a minus sign. */
+export function formatSummary(summary) {
+  return summary.replace(/ - £/g, ' · £');
+}
+
 /** The terms that the summary does not state, such as "£1,200.00 a month · 6 hours a month". */
 export function describeTerms(interest) {
   const { payerName, summary, paymentType, isPaymentDonated } = interest;

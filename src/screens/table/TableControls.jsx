@@ -1,38 +1,13 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { MEASURE_LABELS, MEASURES } from '../../../common/categories';
-import { Chip, ChipRow } from '../../components/Chip';
+import { Chip } from '../../components/Chip';
 import { SearchField } from '../../components/SearchField';
 import { radii, spacing } from '../../constants/theme';
-import { describeSort } from './describeView';
 import { FilterSheet } from './FilterSheet';
+import { SortChips } from './SortChips';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 const SEARCH_LABEL = 'Name or constituency';
-
-/** Pressing the selected chip reverses the order. */
-function SortChip({ measure, view, onChange }) {
-  const text = MEASURE_LABELS[measure];
-  if (measure !== view.measure) {
-    return (
-      <Chip
-        text={text}
-        label={`Sort by ${text}`}
-        onPress={() => onChange({ measure, isDescending: true })}
-      />
-    );
-  }
-  return (
-    <Chip
-      isSelected
-      text={text}
-      label={`Sorted by ${describeSort(view)}`}
-      accessibilityHint="Reverses the order"
-      trailingIcon={view.isDescending ? 'arrow-down' : 'arrow-up'}
-      onPress={() => onChange({ isDescending: !view.isDescending })}
-    />
-  );
-}
 
 /** The search field, the filter sheet's button and the sort order. They stay above the list. */
 export function TableControls({ table, view, matchCount, onChange }) {
@@ -64,13 +39,7 @@ export function TableControls({ table, view, matchCount, onChange }) {
           style={styles.filterButton}
         />
       </View>
-      {table.hasAnnualTotals && (
-        <ChipRow>
-          {MEASURES.map((measure) => (
-            <SortChip key={measure} measure={measure} view={view} onChange={onChange} />
-          ))}
-        </ChipRow>
-      )}
+      {table.hasAnnualTotals && <SortChips view={view} onChange={onChange} />}
       <FilterSheet
         isVisible={isFilterSheetVisible}
         onClose={() => setIsFilterSheetVisible(false)}
@@ -84,7 +53,7 @@ export function TableControls({ table, view, matchCount, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingBottom: spacing.xs },
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingVertical: spacing.xs },
   searchRow: { flexDirection: 'row', gap: spacing.sm },
   searchField: { flex: 1 },
   filterButton: { borderRadius: radii.input },

@@ -41,7 +41,7 @@ export const TableRow = memo(function TableRow({
   const avatarSize = isNarrow ? 36 : 42;
   const { value, rank, amountNotes, serviceNotes } = describeTableRow(row, measure, table);
   const amountPence = row.amountsPence[measure];
-  const party = row.party.length > MAX_PARTY_NAME_LENGTH ? row.partyAbbreviation : row.party;
+  const isAbbreviated = isNarrow || row.party.length > MAX_PARTY_NAME_LENGTH;
   const label = [row.name, row.party, row.constituency, value, rank, amountNotes, serviceNotes];
 
   return (
@@ -73,7 +73,7 @@ export const TableRow = memo(function TableRow({
             valueTone={amountPence === null ? 'secondary' : 'text'}
           />
           <Text variant="caption" tone="secondary">
-            {party} · {row.constituency}
+            {isAbbreviated ? row.partyAbbreviation : row.party} · {row.constituency}
           </Text>
         </View>
         {amountPence > 0 && (

@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
   },
   count: { flexGrow: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  notes: { marginTop: spacing.xs },
+  notes: { marginVertical: 6 },
 });

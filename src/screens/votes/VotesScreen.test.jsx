@@ -18,7 +18,7 @@ function createVote(overrides) {
   };
 }
 
-function renderVotes(pageOverrides) {
+async function renderVotes(pageOverrides) {
   const page = {
     items: [],
     nextCursor: null,
@@ -31,6 +31,7 @@ function renderVotes(pageOverrides) {
     props: { memberId: 7 },
     routes: { 'GET /members/7': createProfile(), 'GET /members/7/votes': page },
   });
+  await screen.findByRole('heading', { name: 'Imogen Tarrant' });
 }
 
 test.each([
@@ -39,7 +40,7 @@ test.each([
   [{ vote: 'no', isTeller: true }, 'voted No, Teller for the Noes'],
   [{ vote: 'both' }, 'voted Aye and No, Recorded in both lobbies'],
 ])('%j reads "%s"', async (overrides, expectedText) => {
-  renderVotes({ items: [createVote(overrides)] });
+  await renderVotes({ items: [createVote(overrides)] });
 
   expect(await screen.findByRole('link', { name: /^Canals Bill/ })).toHaveAccessibleName(
     `Canals Bill: Second Reading, ${expectedText}, 13 Jul 2026 · Ayes 264, Noes 90`,
@@ -47,7 +48,7 @@ test.each([
 });
 
 test('a division opens its official record', async () => {
-  renderVotes({ items: [createVote()] });
+  await renderVotes({ items: [createVote()] });
 
   await userEvent.press(await screen.findByRole('link', { name: /^Canals Bill/ }));
 
@@ -55,7 +56,7 @@ test('a division opens its official record', async () => {
 });
 
 test('the list states which divisions it covers', async () => {
-  renderVotes({ items: [createVote()] });
+  await renderVotes({ items: [createVote()] });
 
   expect(
     await screen.findByText(/121 divisions from 27 Apr 2021 to 13 Jul 2026/),
@@ -69,7 +70,7 @@ test.each([
   ['outside_coverage', 'No votes from their time as an MP'],
   ['none_recorded', 'No votes in these divisions'],
 ])('emptyReason %s is explained', async (emptyReason, expectedTitle) => {
-  renderVotes({ emptyReason });
+  await renderVotes({ emptyReason });
 
   expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 });
