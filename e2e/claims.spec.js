@@ -73,7 +73,7 @@ test('the CSV file holds the filtered claims after one byte-order mark', async (
   const { fileName, content } = await readSharedFile(page);
   const text = content.toString();
   expect(fileName).toBe(`claims-${member.id}-${YEARS.current}.csv`);
-  expect(text).toMatch(/^\uFEFFItemised claims/);
+  expect(text).toMatch(/^\uFEFF"Itemised claims/);
   expect(text.split('\r\n').filter((line) => line.startsWith(YEARS.current))).toEqual([
     expect.stringContaining(`${UNUSUAL_CLAIMS.repaid.details},-84.50,Repaid`),
   ]);

@@ -18,7 +18,7 @@ test('the route parameters are the initial filters', async () => {
   const params = { category: 'office', costType: 'Utilities' };
   const { requests } = renderMemberClaims({ params });
 
-  await screen.findByRole('button', { name: /^Utilities/ });
+  await screen.findByRole('button', { name: /^Utilities, £125\.00/ });
 
   expect(requests.find(({ url }) => url === '/members/7/claims').params).toMatchObject(params);
 });
