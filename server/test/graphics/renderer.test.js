@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { after, test } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
+import PDFParser from 'pdf2json';
 import sharp from 'sharp';
-import { extractText, getDocumentProxy } from 'unpdf';
 import { buildClaim, buildGraphicInput } from '../../../common/graphic/fixtures.js';
 import { layOutGraphic } from '../../../common/graphic/layOutGraphic.js';
 import { createRenderer } from '../../src/graphics/createRenderer.js';
@@ -33,9 +34,15 @@ function findImage(input, name) {
 
 async function readPdf(input) {
   const pdf = await renderer.render(input, 'pdf');
-  const document = await getDocumentProxy(new Uint8Array(pdf), { verbosity: 0 });
-  const { text, totalPages } = await extractText(document, { mergePages: true });
-  return { source: pdf.toString('latin1'), text, totalPages };
+  const parser = new PDFParser(null, true);
+  const parsed = once(parser, 'pdfParser_dataReady');
+  parser.parseBuffer(pdf, 0);
+  const [{ Pages: pages }] = await parsed;
+  return {
+    source: pdf.toString('latin1'),
+    text: parser.getRawTextContent(),
+    pageCount: pages.length,
+  };
 }
 
 test('a PNG is opaque and 2160x2700 pixels', async () => {
@@ -92,9 +99,9 @@ test('the theme shows through a translucent logo', async () => {
 });
 
 test('a PDF has one page, four embedded fonts and no raster image of its text', async () => {
-  const { source, totalPages } = await readPdf(buildRenderInput());
+  const { source, pageCount } = await readPdf(buildRenderInput());
 
-  assert.equal(totalPages, 1);
+  assert.equal(pageCount, 1);
   assert.equal(source.match(/\/FontFile2/g).length, 4);
   assert.doesNotMatch(source, /Helvetica|\/Subtype \/Image/);
 });
