@@ -35,6 +35,7 @@ export function createCategoryTotal(category, overrides) {
     amountPence: 2_000_000,
     nationalRank: 12,
     tieCount: 1,
+    rankedMemberCount: 651,
     typicalPence: 1_800_000,
     typicalMemberCount: 648,
     budgetState: 'capped',

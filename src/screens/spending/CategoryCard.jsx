@@ -24,7 +24,7 @@ function describeCategory(categoryTotal, share, profile) {
   const shareText = share === null ? null : `${formatShare(share)} of total`;
   const details = [
     [shareText, formatBudget(categoryTotal)].filter(Boolean).join(' · '),
-    nationalRank && formatNationalRank(nationalRank, tieCount, profile.rankedMemberCount),
+    nationalRank && formatNationalRank(nationalRank, tieCount, categoryTotal.rankedMemberCount),
     formatSharedZero(amountPence, tieCount),
   ];
   return { value: formatPence(amountPence), details: details.filter(Boolean) };

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatMonth } from '../../../common/dates';
-import { CONTEXT_NOTE, IPSA_NAME } from '../../../common/wording';
 import { Button } from '../../components/Button';
+import { SourceNotice } from '../../components/claims/SourceNotice';
 import { NonMemberState } from '../../components/NonMemberState';
-import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -98,9 +96,7 @@ function Profile({ profile, postcode }) {
         )}
       </View>
       <TrendSection memberId={memberId} measure="total" />
-      <Notice
-        message={`Source: ${IPSA_NAME}, ${formatMonth(profile.releaseDate)}. ${CONTEXT_NOTE}: claims may reflect legitimate work.`}
-      />
+      <SourceNotice releaseDate={profile.releaseDate} />
     </>
   );
 }
