@@ -53,9 +53,10 @@ test('a draft opens in its own year', async () => {
 });
 
 test('a draft without a thumbnail is captured', async () => {
-  const { fileStorage } = renderGraphics({ drafts: [createStoredDraft()] });
+  const { fileStorage, queryClient } = renderGraphics({ drafts: [createStoredDraft()] });
 
   await screen.findByTestId('draft-thumbnail', { includeHiddenElements: true });
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 
   const [{ thumbnailPath }] = useDraftStore.getState().drafts;
   expect(fileStorage.files.get(thumbnailPath)).toBe('anBlZw==');
