@@ -6,13 +6,12 @@ import { createLogger } from '../src/monitoring/logger.js';
 import { developmentDatabaseUrl } from './databases.js';
 import { createFakeStoreVerifiers } from './fakeStoreVerifier.js';
 
-const defaultConfig = loadConfig({ DATABASE_URL: developmentDatabaseUrl, LOG_LEVEL: 'error' });
-
 /**
  * The production app with the fake store verifiers, and CORS for the browser preview. `config`
  * overrides single settings, and other options go to `createApp`.
  */
 export function createDevelopmentApp({ config: configOverrides, ...options }) {
+  const defaultConfig = loadConfig({ DATABASE_URL: developmentDatabaseUrl, LOG_LEVEL: 'error' });
   const config = { ...defaultConfig, ...configOverrides };
   const app = createApp({
     config,

@@ -17,6 +17,11 @@ const DATABASE_OPTIONS = {
   dialectOptions: { keepAlive: true, connectionTimeoutMillis: 3000, query_timeout: 15_000 },
 };
 
+async function checkSchema(database) {
+  if (await database.getQueryInterface().tableExists('releases')) return;
+  throw new Error('The database has no tables. Run `npm --prefix server run migrate` first.');
+}
+
 async function listen(app, port) {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app).listen(port);
   try {
@@ -49,6 +54,7 @@ function waitForStopSignal() {
 export async function runServer({ config, storeVerifiers, createApp }) {
   const database = createDatabase(config.databaseUrl, DATABASE_OPTIONS);
   await checkConnection(database, config.databaseUrl);
+  await checkSchema(database);
 
   const logger = createLogger(config);
   const renderer = createRenderer();

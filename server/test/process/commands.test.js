@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { after, test } from 'node:test';
 import supertest from 'supertest';
+import { getDatabaseUrl } from '../../dev/databases.js';
 import { getFlags } from '../../src/flags/queries.js';
 import { blockQueries } from '../support/blockQueries.js';
 import { createTestDatabase } from '../support/database.js';
@@ -73,6 +74,13 @@ for (const script of ['src/server.js', 'dev/server.js', 'scripts/migrate.js']) {
     assert.match(stderr, /^Cannot connect to PostgreSQL at 127\.0\.0\.1:.*set DATABASE_URL.*\n$/);
   });
 }
+
+test('the server says to migrate a database without tables', async () => {
+  const environment = { DATABASE_URL: getDatabaseUrl('postgres') };
+  const { exitCode, stderr } = await startCommand(['src/server.js'], environment).result;
+  assert.equal(exitCode, 1);
+  assert.match(stderr, /run migrate/);
+});
 
 test('set-config changes one flag', async () => {
   await startCommand(['scripts/setConfig.js', 'purchasesEnabled=false']).result;

@@ -30,6 +30,11 @@ const forgedCursor = fc
   .tuple(fc.constantFrom('2025-06-01', '0000-01-01', '2025-02-31', '99999999999'), hostileText)
   .map((position) => `${Buffer.from(position.join(' ')).toString('base64url')}.AAAAAAAAAAAAAAAA`);
 
+function formatParameter(value) {
+  if (Array.isArray(value)) return value.map(formatParameter).join(',');
+  return typeof value === 'object' ? JSON.stringify(value) : String(value);
+}
+
 /**
  * Returns a function that builds the fast-check arbitrary of an operation of the OpenAPI
  * `document`. Most values follow their schema, so that a request with one hostile value gets past
@@ -82,14 +87,11 @@ export function createRequestArbitraries(document, knownValues) {
     const parameters = (operation.parameters ?? [])
       .map(resolveReference)
       .filter((parameter) => parameter.in === location);
-    const values = parameters.map(({ name, schema }) => [
-      name,
-      createValue(schema, name).map((value) =>
-        typeof value === 'object' && !Array.isArray(value) ? JSON.stringify(value) : String(value),
-      ),
-    ]);
-    const requiredKeys = parameters.filter(({ required }) => required).map(({ name }) => name);
-    return fc.record(Object.fromEntries(values), { requiredKeys });
+    const entries = parameters.map(({ name, schema, required }) => {
+      const entry = createValue(schema, name).map((value) => [name, formatParameter(value)]);
+      return required ? entry : fc.option(entry, { freq: 2 });
+    });
+    return fc.tuple(...entries).map((values) => Object.fromEntries(values.filter(Boolean)));
   }
 
   return (operation) => {
