@@ -30,7 +30,7 @@ test('acceptance check 6: a category with unpublished claims says so', async ({ 
 test('a member without any claim row gets a different message', async ({ app }) => {
   await app.start(`/members/${MEMBERS.noClaimRows.id}/office`);
 
-  await expect(app.getText(`No claims loaded for this MP in ${YEARS.current}`)).toBeVisible();
+  await expect(app.getText('No claims loaded for this MP')).toBeVisible();
   await expect(app.getText(NOT_ITEMISED)).toBeHidden();
 });
 

@@ -64,6 +64,14 @@ test('a claim opens with its status and reason', async ({ app, page }) => {
   await expect(app.getText(reason)).toBeVisible();
 });
 
+test('a link to an unknown claim leads to the search', async ({ app, page }) => {
+  await app.start('/claims/unknown');
+
+  await app.press('Search claims');
+
+  await expect(page.getByRole('searchbox', { name: 'Search all claims' })).toBeVisible();
+});
+
 test('the CSV file holds the filtered claims after one byte-order mark', async ({ app, page }) => {
   await app.start(memberClaimsLink);
   await chooseClaimFilter(page, 'Status', 'Repaid');

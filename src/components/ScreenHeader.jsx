@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   backButton: { marginLeft: -spacing.lg, marginRight: -spacing.md },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

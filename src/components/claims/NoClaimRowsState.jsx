@@ -7,8 +7,8 @@ export function NoClaimRowsState({ profile: { yearId, sourceUrl } }) {
   return (
     <EmptyState
       icon="file-tray-outline"
-      title={`No claims loaded for this MP in ${yearId}`}
-      message="That doesn’t mean none were made. IPSA’s own page lists everything it has published."
+      title="No claims loaded for this MP"
+      message={`We hold none for ${yearId}, which doesn’t mean none were made. IPSA’s own page lists what it has published.`}
     >
       <Button
         variant="secondary"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ClaimList } from '../../components/claims/ClaimList';
 import { EmptyState } from '../../components/EmptyState';
 import { NonMemberState } from '../../components/NonMemberState';
+import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { SkeletonBlocks } from '../../components/Skeleton';
@@ -50,7 +51,14 @@ export function CategoryScreen({ route }) {
 
     const header = (
       <View style={styles.header}>
-        {!profile.isMember && <NonMemberState profile={profile} />}
+        {!profile.isMember && (
+          <Notice
+            variant="warning"
+            icon="calendar-clear-outline"
+            title="Not a member in this year"
+            message={`They did not sit in the Commons in ${profile.yearId}. IPSA published these costs in their name.`}
+          />
+        )}
         <CategorySummaryCard categoryTotal={categoryTotal} profile={profile} />
         <SectionTabs labels={TAB_LABELS} selectedKey={tab} onSelect={setTab} />
         {tab === 'claims' && (

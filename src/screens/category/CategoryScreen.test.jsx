@@ -130,7 +130,7 @@ describe('the claims', () => {
   test('are "not loaded" when the member has no claim row at all', async () => {
     renderCategory({ summary: { ...NO_ITEMISED_CLAIMS, hasClaimRows: false } });
 
-    expect(await screen.findByText('No claims loaded for this MP in 2025-26')).toBeOnTheScreen();
+    expect(await screen.findByText('No claims loaded for this MP')).toBeOnTheScreen();
     expect(screen.queryByText(NOT_ITEMISED)).not.toBeOnTheScreen();
   });
 

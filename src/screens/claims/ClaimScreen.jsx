@@ -24,11 +24,6 @@ import { ClaimFacts } from './ClaimFacts';
 
 const REDACTION_MARK = '[***]';
 
-const UNKNOWN_CLAIM = {
-  title: 'We couldn’t find that claim',
-  message: 'The link may be mistyped, or IPSA may have revised the claim since.',
-};
-
 function ClaimHeadline({ claim }) {
   const { fill, bar } = useTheme().colours.measures[claim.category];
   const status = formatClaimStatus(claim);
@@ -88,15 +83,25 @@ function ClaimDetail({ claim }) {
   );
 }
 
-export function ClaimScreen({ route }) {
+export function ClaimScreen({ route, navigation }) {
   const query = useClaim(route.params.claimId);
+  const notFound = {
+    title: 'We couldn’t find that claim',
+    message: 'The link may be mistyped, or IPSA may have revised the claim since.',
+    children: (
+      <Button
+        label="Search claims"
+        onPress={() => navigation.popTo('Main', { screen: 'Claims' })}
+      />
+    ),
+  };
   return (
     <Screen hasBackButton title="Claim" query={query}>
       <ScreenScrollView>
         <QueryState
           query={query}
           skeleton={<SkeletonBlocks heights={[140, 76, 180, 240]} />}
-          failures={{ notFound: UNKNOWN_CLAIM }}
+          failures={{ notFound }}
         >
           {(claim) => <ClaimDetail claim={claim} />}
         </QueryState>

@@ -34,8 +34,8 @@ function NoMatchesState({ search, yearId }) {
     return (
       <EmptyState
         icon="file-tray-outline"
-        title={`No itemised claims loaded for ${yearId}`}
-        message="That doesn’t mean none were made. Try another year."
+        title="No itemised claims loaded"
+        message={`We hold none for ${yearId}, which doesn’t mean none were made. Try another year.`}
       />
     );
   }
@@ -100,6 +100,6 @@ export function ClaimSearch({ search, label, isSearchFocused }) {
 }
 
 const styles = StyleSheet.create({
-  searchField: { marginHorizontal: spacing.page, marginBottom: spacing.xs },
+  searchField: { marginHorizontal: spacing.page, marginTop: spacing.sm, marginBottom: spacing.xs },
   header: { gap: spacing.md },
 });

@@ -88,7 +88,7 @@ test('a search without matches can be cleared', async () => {
 test('a year without claims says that none are loaded', async () => {
   await renderSearch(createEmptyPage(0));
 
-  expect(screen.getByText('No itemised claims loaded for 2025-26')).toBeOnTheScreen();
+  expect(screen.getByText('No itemised claims loaded')).toBeOnTheScreen();
 });
 
 test('a word search needs a connection', async () => {

@@ -26,7 +26,7 @@ test('the route parameters are the initial filters', async () => {
 test('a member without claim rows has nothing to search', async () => {
   renderMemberClaims({ profile: { hasClaimRows: false } });
 
-  expect(await screen.findByText('No claims loaded for this MP in 2025-26')).toBeOnTheScreen();
+  expect(await screen.findByText('No claims loaded for this MP')).toBeOnTheScreen();
   expect(screen.queryByRole('searchbox')).not.toBeOnTheScreen();
 });
 
