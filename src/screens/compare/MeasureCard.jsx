@@ -22,9 +22,12 @@ function MemberBar({ row, measure, table }) {
   const amountPence = row.amountsPence[measure];
   const fraction = getShare(amountPence, table.measures[measure].maxPence) ?? 0;
   // The total states the dates served; each category only recalls them.
-  const details = [rank, ...amountNotes, !isTotal && row.isPartYear && 'Part year'].filter(Boolean);
+  const rankNotes = [rank, !isTotal && row.isPartYear && 'Part year'].filter(Boolean);
+  const detailLines = [rankNotes.join(' · '), amountNotes.join(' · ')].filter(Boolean);
   const notes = isTotal ? serviceNotes : [];
-  const label = [`${MEASURE_LABELS[measure]}: ${row.name}`, value, ...details, ...notes].join(', ');
+  const label = [`${MEASURE_LABELS[measure]}: ${row.name}`, value, ...detailLines, ...notes].join(
+    ', ',
+  );
 
   return (
     <View accessible role="img" aria-label={label} style={styles.bar}>
@@ -35,9 +38,9 @@ function MemberBar({ row, measure, table }) {
         ) : (
           <ProgressBar fraction={fraction} colour={colours.measures[measure].bar} />
         ))}
-      {details.length > 0 && (
+      {detailLines.length > 0 && (
         <Text variant="caption" tone="secondary">
-          {details.join(amountNotes.length > 1 ? '\n' : ' · ')}
+          {detailLines.join('\n')}
         </Text>
       )}
       <ServiceNotes notes={notes} />
