@@ -93,12 +93,15 @@ describe('budgets', () => {
     );
   });
 
-  it('reports the office budget of a layout without that column as not published', async () => {
-    const { office } = await readMeasures(
-      omitColumns(createTotalsRow(101), /^Office budget|#office/),
-    );
-    assert.deepEqual([office.amountPence, office.budgetState], [100_000, 'not_published']);
-  });
+  for (const [description, omittedPattern] of [
+    ['that column', /^Office budget/],
+    ['that column and its reason', /^Office budget|#office/],
+  ]) {
+    it(`reports the office budget of a layout without ${description} as not published`, async () => {
+      const { office } = await readMeasures(omitColumns(createTotalsRow(101), omittedPattern));
+      assert.deepEqual([office.amountPence, office.budgetState], [100_000, 'not_published']);
+    });
+  }
 });
 
 describe('columns', () => {

@@ -2,7 +2,7 @@ import { createFinancialYear, overlapsYear } from '../financialYears.js';
 import { describeUnknownMember, ReleaseError } from '../ReleaseError.js';
 
 /** IPSA's files have a row for every member who sat; this much is tolerated and reported. */
-const MAX_MISSING_MEMBER_SHARE = 0.02;
+const MAX_MISSING_MEMBER_SHARE = 0.005;
 const MIN_MISMATCH_COUNT_FOR_WRONG_YEAR = 3;
 
 /** -1, 1, -2, 2 and so on, so that of two years that match equally well the nearer is named. */
@@ -16,34 +16,52 @@ function getSittingMemberIds(memberships, year) {
   return new Set(overlapping.map(({ memberId }) => memberId));
 }
 
-function countMismatches(firstIds, secondIds) {
-  const sharedCount = [...firstIds].filter((id) => secondIds.has(id)).length;
-  return firstIds.size + secondIds.size - 2 * sharedCount;
+function findMissingIds(totals, sittingIds) {
+  const publishedIds = new Set(totals.map(({ memberId }) => memberId));
+  return [...sittingIds].filter((id) => !publishedIds.has(id));
+}
+
+/** Early files leave budgets empty, and there spend stands for one. */
+function hasStaffingBudget({ measures: { staffing } }) {
+  if (staffing.budgetState === 'not_published') return staffing.amountPence > 0;
+  return staffing.budgetState === 'capped';
+}
+
+/** Counts the members who sat in `year` without a row, and the staffing budgets of non-members. */
+function countMismatches(totals, memberships, year) {
+  // Budgets continue through a dissolution, and one that starts in March ends in the next year.
+  const startDate = `${year.startDate.slice(0, 4)}-03-01`;
+  const eligibleIds = getSittingMemberIds(memberships, { ...year, startDate });
+  const unexpectedBudgets = totals.filter(
+    (entry) => hasStaffingBudget(entry) && !eligibleIds.has(entry.memberId),
+  );
+  const missingIds = findMissingIds(totals, getSittingMemberIds(memberships, year));
+  return missingIds.length + unexpectedBudgets.length;
 }
 
 /**
- * The file does not state its year. The members with a staffing budget identify it, because
- * by-elections make each year's membership different.
+ * The file does not state its year. Its members identify it, because by-elections make each year's
+ * membership different.
  */
 function assertYearMatches({ path, year }, totals, memberships) {
-  const budgeted = totals.filter(({ measures }) => measures.staffing.budgetState === 'capped');
-  const budgetedIds = new Set(budgeted.map(({ memberId }) => memberId));
-  const countYearMismatches = (anyYear) =>
-    countMismatches(budgetedIds, getSittingMemberIds(memberships, anyYear));
-  const mismatchCount = countYearMismatches(year);
-  if (budgetedIds.size === 0 || mismatchCount < MIN_MISMATCH_COUNT_FOR_WRONG_YEAR) return;
+  const mismatchCount = countMismatches(totals, memberships, year);
+  if (mismatchCount < MIN_MISMATCH_COUNT_FOR_WRONG_YEAR) return;
 
   const startYear = parseInt(year.id, 10);
   const [bestMatch] = CANDIDATE_YEAR_OFFSETS.map((offset) =>
     createFinancialYear(startYear + offset),
   )
-    .map((candidate) => ({ id: candidate.id, mismatchCount: countYearMismatches(candidate) }))
+    .filter((candidate) => getSittingMemberIds(memberships, candidate).size > 0)
+    .map((candidate) => ({
+      id: candidate.id,
+      mismatchCount: countMismatches(totals, memberships, candidate),
+    }))
     .sort((first, second) => first.mismatchCount - second.mismatchCount);
-  if (bestMatch.mismatchCount * 2 < mismatchCount) {
+  if (bestMatch && bestMatch.mismatchCount * 2 < mismatchCount) {
     throw new ReleaseError(
-      `the contents belong to ${bestMatch.id}, not ${year.id}: the members with a staffing budget ` +
-        `differ from those who sat in ${year.id} by ${mismatchCount}, and from those who sat in ` +
-        `${bestMatch.id} by ${bestMatch.mismatchCount}. Download the ${year.id} file again.`,
+      `the contents belong to ${bestMatch.id}, not ${year.id}: its members differ from those who ` +
+        `sat in ${year.id} by ${mismatchCount}, and from those who sat in ${bestMatch.id} by ` +
+        `${bestMatch.mismatchCount}. Download the ${year.id} file again.`,
       { path },
     );
   }
@@ -68,8 +86,7 @@ function assertLastIdComplete(path, totals, missingIds, sittingIds) {
 export function checkAnnualTotals(file, totals, memberships) {
   const { path, year } = file;
   const sittingIds = getSittingMemberIds(memberships, year);
-  const publishedIds = new Set(totals.map(({ memberId }) => memberId));
-  const missingIds = [...sittingIds].filter((id) => !publishedIds.has(id));
+  const missingIds = findMissingIds(totals, sittingIds);
   assertLastIdComplete(path, totals, missingIds, sittingIds);
 
   const knownIds = new Set(memberships.map(({ memberId }) => memberId));

@@ -26,12 +26,17 @@ const SPEND_PATTERN = /spend|cost|uncapped|budget|expens/;
 
 /**
  * Every reason column has the same name, so only its position tells which budget it explains:
- * the one before it or, if the columns were reversed, the one after it.
+ * the one before it or, if the columns were reversed, the one after it. 2011-12 has the office
+ * reason without its budget, and there the spend column on its other side identifies it.
  */
 function assignReasonColumns(header, headings, reasonIndexes) {
   for (const offset of [-1, 1]) {
     const owners = reasonIndexes.map((index) =>
-      headings.find(({ budgetIndex }) => budgetIndex === index + offset),
+      headings.find(({ budgetIndex, spendIndex, isCapped }) =>
+        isCapped && budgetIndex === undefined
+          ? spendIndex === index - offset
+          : budgetIndex === index + offset,
+      ),
     );
     if (owners.every(Boolean)) {
       for (const [index, owner] of owners.entries()) owner.reasonIndex = reasonIndexes[index];
