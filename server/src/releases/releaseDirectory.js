@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { readdir } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { basename, extname, join } from 'node:path';
 import {
   FIRST_SUPPORTED_YEAR_ID,
   parseFinancialYear,
@@ -43,6 +43,18 @@ function describeIpsaFile(path) {
   return { path, year, isTotals: prefix.toLowerCase() === 'totalspend' };
 }
 
+/** ONS's download is a ZIP archive whose CSV files are in a subdirectory. Neither is read. */
+async function assertNoPostcodeArchive(directory) {
+  const path = (await listPaths(directory)).find((entryPath) =>
+    /^(\.zip)?$/i.test(extname(entryPath)),
+  );
+  if (!path) return;
+  throw new ReleaseError(
+    `archives and subdirectories are not read. Put the CSV files directly in ${directory}.`,
+    { path },
+  );
+}
+
 /** Lists the files of a release by part. An absent part is an empty list. */
 export async function listReleaseFiles(releaseDirectory) {
   const ignoredPaths = [];
@@ -71,6 +83,7 @@ export async function listReleaseFiles(releaseDirectory) {
   for (const boundarySet of BOUNDARY_SETS) {
     const paths = await listMatchingPaths(`postcodes/${boundarySet}`, /\.csv(\.gz)?$/i);
     if (paths.length > 0) postcodeSets.push({ boundarySet, paths });
+    else await assertNoPostcodeArchive(join(releaseDirectory, `postcodes/${boundarySet}`));
   }
 
   const files = {

@@ -69,6 +69,13 @@ describe('a postcode file', () => {
     ['is truncated gzip', { 'a.csv.gz': gzipSync(CLEAN_CSV).subarray(0, -9) }, /gzip.*truncated/],
     ['has only a header', { 'a.csv': 'pcds,pcon\n\n' }, /header but no rows/],
     ['has no seat column', { 'a.csv': 'pcds,lat\nZZ1 1AA,5\n' }, /"pcon" is missing/],
+    ['is still in its archive', { 'a.zip': '' }, /a\.zip: archives and subdirectories/],
+    ['is in a subdirectory', { 'Data/a.csv': CLEAN_CSV }, /Data: archives and subdirectories/],
+    [
+      "ends at a spreadsheet's last row",
+      { 'a.csv': `pcds,pcon\n${'ZZ1 1AA,\n'.repeat(1_048_575)}` },
+      /line 1048576: the file is truncated/,
+    ],
     [
       'disagrees with another file',
       { 'a.csv': CLEAN_CSV, 'b.csv': 'pcds,pcon\nZZ1 1AA,E14002002\n' },

@@ -3,6 +3,7 @@ import { quoteValue, ReleaseError } from '../ReleaseError.js';
 
 const NO_SEAT_CODES = new Set(['', 'L99999999', 'M99999999']);
 const MAX_COLUMN_COUNT = 500;
+const SPREADSHEET_MAX_LINE_COUNT = 2 ** 20;
 const BAD_COPY_FILE_FORMAT = '22P04';
 
 // A sector without its space. The outward part is loose, for obsolete forms such as NPT and GIR.
@@ -45,7 +46,10 @@ async function* fillEmptyLines(header, signal) {
   }
 }
 
-/** PostgreSQL parses the CSV: an ONS file is 1.4 GB, and COPY reads it many times faster. */
+/**
+ * Returns the row count. PostgreSQL parses the CSV: an ONS file is 1.4 GB, and COPY reads it many
+ * times faster.
+ */
 async function copyFile(writer, header, seatColumnName, signal) {
   // COPY cannot skip a column, but the type "char" keeps only its first byte.
   const columns = header.names.map((_, index) => `unused_${index} "char"`);
@@ -56,7 +60,7 @@ async function copyFile(writer, header, seatColumnName, signal) {
   }
   await writer.query(`CREATE TEMPORARY TABLE postcode_file (${columns.join(', ')})`);
   try {
-    await writer.copyText(
+    return await writer.copyText(
       `COPY postcode_file FROM STDIN (FORMAT csv, HEADER, DELIMITER '${header.delimiter}')`,
       fillEmptyLines(header, signal),
     );
@@ -77,7 +81,13 @@ async function copyFile(writer, header, seatColumnName, signal) {
  */
 export async function readPostcodeGroups(writer, path, { boundarySet, seatCodes, signal }) {
   const header = await readCsvHeader(path, 'pcds');
-  await copyFile(writer, header, getSeatColumnName(header, boundarySet), signal);
+  const rowCount = await copyFile(writer, header, getSeatColumnName(header, boundarySet), signal);
+  if (header.line + rowCount === SPREADSHEET_MAX_LINE_COUNT) {
+    throw new ReleaseError(
+      "the file is truncated at a spreadsheet's last row. Use ONS's file without saving it again.",
+      { path, line: SPREADSHEET_MAX_LINE_COUNT },
+    );
+  }
 
   async function createGroupError({ sector, seat }, describePostcode) {
     const [row] = await writer.query(FIND_ROW_SQL, [sector, seat]);
