@@ -64,7 +64,11 @@ export function formatSummary({ memberCount, divisions, interests, portraits }) 
     `  Divisions  ${formatChanges(divisions)}, ${formatCount(divisions.removedCount)} removed`,
     `  Interests  register of ${interests.publishedDate} ${registerStatus}`,
     `  Portraits  ${formatChanges(portraits)}, ${formatCount(portraits.missingCount)} not published`,
-  ].join('\n');
+    portraits.failedMemberIds.length > 0 &&
+      `             failed for members ${portraits.failedMemberIds.join(', ')}; the next run tries again`,
+  ]
+    .filter(Boolean)
+    .join('\n');
 }
 
 /** Lists the files to save by hand, how many of each `releaseDirectory` has, and their sources. */
