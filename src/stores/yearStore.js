@@ -1,14 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createPersistedStore } from './createPersistedStore';
 
 /** `selectedYearId` is null until the user picks a year, so the default follows new releases. */
-export const useYearStore = create(
-  persist(
-    (set) => ({
-      selectedYearId: null,
-      selectYear: (selectedYearId) => set({ selectedYearId }),
-    }),
-    { name: 'year', version: 1, storage: createJSONStorage(() => AsyncStorage) },
-  ),
-);
+export const useYearStore = createPersistedStore({ name: 'year', version: 1 }, (set) => ({
+  selectedYearId: null,
+  selectYear: (selectedYearId) => set({ selectedYearId }),
+}));
