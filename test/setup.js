@@ -19,8 +19,16 @@ jest.mock('react-native-reanimated', () => ({
   useReducedMotion: () => false,
 }));
 jest.mock('expo-web-browser');
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(async () => {}),
+}));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
-jest.mock('expo-constants', () => ({ expoConfig: require('../app.config') }));
+jest.mock('expo-constants', () => ({
+  ExecutionEnvironment: jest.requireActual('expo-constants').ExecutionEnvironment,
+  executionEnvironment: 'bare',
+  expoConfig: require('../app.config'),
+}));
 // Jest has no layout engine, so FlashList receives a fixed viewport and row size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import {
   KeyboardAvoidingView,
@@ -42,6 +43,13 @@ export function Sheet({ isVisible, onClose, title, description, hasOwnList, foot
     const timer = setTimeout(() => setIsMounted(false), SLIDE.duration);
     return () => clearTimeout(timer);
   }, [isVisible, offset, windowHeight]);
+
+  // A link can open another screen. iOS would keep the modal above it, and Android would remove
+  // the modal without calling `onRequestClose`.
+  const isScreenFocused = useIsFocused();
+  useEffect(() => {
+    if (isVisible && !isScreenFocused) onClose();
+  }, [isVisible, isScreenFocused, onClose]);
 
   const dragGesture = Gesture.Pan()
     .activeOffsetY(8)

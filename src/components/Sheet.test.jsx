@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { renderScreen } from '../../test/renderScreen';
+import { Button } from './Button';
 import { Sheet } from './Sheet';
 
 function renderSheet() {
@@ -21,6 +22,19 @@ test('the Close button closes the sheet', async () => {
   const onClose = renderSheet();
 
   await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('opening another screen closes the sheet', async () => {
+  const onClose = jest.fn();
+  renderScreen(({ navigation }) => (
+    <Sheet isVisible title="Party" onClose={onClose}>
+      <Button label="Open" onPress={() => navigation.push('Subject')} />
+    </Sheet>
+  ));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Open' }));
 
   expect(onClose).toHaveBeenCalledTimes(1);
 });

@@ -1,5 +1,8 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { sizes } from '../constants/theme';
+
+/** React Native gives the `tab` role no iOS trait, so VoiceOver would read a tab as plain text. */
+export const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 /** The base of every control: a role, a required `label`, a 44 pt target and a pressed state. */
 export function Touchable({ label, role = 'button', isDisabled = false, style, ...props }) {

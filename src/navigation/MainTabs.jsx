@@ -4,6 +4,7 @@ import { ClaimSearchScreen } from '../screens/claims/ClaimSearchScreen';
 import { FindScreen } from '../screens/find/FindScreen';
 import { GraphicsScreen } from '../screens/graphics/GraphicsScreen';
 import { TableScreen } from '../screens/table/TableScreen';
+import { LinkedYearLayout } from './LinkedYearLayout';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -12,6 +13,7 @@ export function MainTabs() {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={(props) => <LinkedYearLayout {...props} />}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Find" component={FindScreen} options={{ icon: 'location' }} />

@@ -3,14 +3,12 @@ import { InterestsScreen } from '../screens/interests/InterestsScreen';
 import { SpendingScreen } from '../screens/spending/SpendingScreen';
 import { VotesScreen } from '../screens/votes/VotesScreen';
 import { TabBar } from './TabBar';
-import { useLinkedYear } from './useLinkedYear';
 
 const Tabs = createBottomTabNavigator();
 
 /** A member's profile. `postcode` is set when a postcode lookup led here. */
 export function MemberTabs({ route }) {
   const { memberId, postcode } = route.params;
-  useLinkedYear();
   return (
     <Tabs.Navigator
       // A link to another member replaces the parameters of this route; the tabs then start anew.

@@ -10,6 +10,7 @@ import { CompareScreen } from '../screens/compare/CompareScreen';
 import { UnknownLinkScreen } from '../screens/errors/UnknownLinkScreen';
 import { ExportResultScreen } from '../screens/export/ExportResultScreen';
 import { MatchesScreen } from '../screens/find/MatchesScreen';
+import { LinkedYearLayout } from './LinkedYearLayout';
 import { linking } from './linking';
 import { MainTabs } from './MainTabs';
 import { MemberTabs } from './MemberTabs';
@@ -30,7 +31,10 @@ export function RootNavigator({ initialState, onReady }) {
       initialState={initialState}
       onReady={onReady}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation }}
+        screenLayout={(props) => <LinkedYearLayout {...props} />}
+      >
         <Stack.Screen name="Main" component={MainTabs} />
         <Stack.Screen name="Matches" component={MatchesScreen} />
         <Stack.Screen name="Member" component={MemberTabs} />

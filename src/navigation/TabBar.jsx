@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
+import { TAB_ROLE, Touchable } from '../components/Touchable';
 import { fonts, spacing } from '../constants/theme';
 import { createThemedStyles } from '../hooks/useTheme';
 
@@ -24,7 +24,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             label={title}
             aria-selected={isSelected}
             onPress={() => openTab(route)}

@@ -1,10 +1,13 @@
 import { getStateFromPath } from '@react-navigation/native';
+import { createURL, getInitialURL } from 'expo-linking';
 import { CATEGORIES } from '../../common/categories';
 
 const MEMBER_PATH = 'members/:memberId([0-9]{1,9})';
 
 export const linking = {
-  prefixes: ['seatledger://'],
+  prefixes: ['seatledger://', createURL('/')],
+  // React Navigation's default drops the link if a slow cold start takes over 150 ms to read it.
+  getInitialURL,
   config: {
     // A link opened from a cold start still has the main tabs to go back to.
     initialRouteName: 'Main',

@@ -1,3 +1,4 @@
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
@@ -8,6 +9,13 @@ export const useToastStore = create(() => ({ toast: null, hostIds: [] }));
 export function showToast(message, action) {
   useToastStore.setState({ toast: { message, action } });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Refuses a selection beyond its limit, with `message` and haptic feedback. */
+export function showLimitToast(message) {
+  showToast(message);
+  // Rejects on a phone without a vibrator, where the toast is enough.
+  notificationAsync(NotificationFeedbackType.Warning).catch(() => {});
 }
 
 export function hideToast() {

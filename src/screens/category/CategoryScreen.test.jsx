@@ -3,6 +3,7 @@ import { createClaim, createClaimPage, createClaimSummary } from '../../../test/
 import { createCategoryTotal, createMemberSummary, createProfile } from '../../../test/factories';
 import { failWithStatus } from '../../../test/fakeApiClient';
 import { renderScreen } from '../../../test/renderScreen';
+import { TAB_ROLE } from '../../components/Touchable';
 import { CategoryScreen } from './CategoryScreen';
 
 const NOT_ITEMISED = 'Itemised claims not published for this category';
@@ -151,7 +152,7 @@ describe('"Where this sits"', () => {
     }));
     renderCategory({ routes: { 'GET /members': { items } } });
 
-    await press('tab', 'Where this sits');
+    await press(TAB_ROLE, 'Where this sits');
     fireEvent(await screen.findByTestId('distribution-chart'), 'layout', {
       nativeEvent: { layout: { width: 320 } },
     });
@@ -164,8 +165,20 @@ describe('"Where this sits"', () => {
   test('compares nothing in a year in progress', async () => {
     renderCategory(IN_PROGRESS);
 
-    await press('tab', 'Where this sits');
+    await press(TAB_ROLE, 'Where this sits');
 
     expect(screen.getByText('Nothing to compare')).toBeOnTheScreen();
   });
+});
+
+test('a member without an accommodation budget is not implied to be London-area', async () => {
+  const categories = [
+    createCategoryTotal('accommodation', { amountPence: 0, budgetState: 'none' }),
+  ];
+  renderScreen(CategoryScreen, {
+    params: { memberId: 7, category: 'accommodation' },
+    routes: { 'GET /members/7': createProfile({ categories }) },
+  });
+
+  expect(await screen.findByText(/^London-area MPs and some others/)).toBeOnTheScreen();
 });

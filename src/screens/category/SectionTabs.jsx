@@ -1,6 +1,6 @@
 import { ScrollView } from 'react-native';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { TAB_ROLE, Touchable } from '../../components/Touchable';
 import { spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
 
@@ -17,7 +17,7 @@ export function SectionTabs({ labels, selectedKey, onSelect }) {
       {Object.entries(labels).map(([key, label]) => (
         <Touchable
           key={key}
-          role="tab"
+          role={TAB_ROLE}
           label={label}
           aria-selected={key === selectedKey}
           onPress={() => onSelect(key)}

@@ -14,6 +14,7 @@ import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
 import { YearButton } from '../../components/YearButton';
 import { radii, spacing } from '../../constants/theme';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { useRecentLookupStore } from '../../stores/recentLookupStore';
 import { ExploreShortcuts } from './ExploreShortcuts';
@@ -42,6 +43,8 @@ export function FindScreen() {
     setNameText('');
     setIsSearchingByName(false);
   }
+
+  useAndroidBackButton(cancelNameSearch, { isEnabled: isSearchingByName });
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>

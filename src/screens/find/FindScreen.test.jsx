@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressAndroidBackButtonAfter } from '../../../test/androidBackButton';
 import { createMemberSummary } from '../../../test/factories';
 import { failWithNetworkError, failWithStatus } from '../../../test/fakeApiClient';
 import { renderScreen } from '../../../test/renderScreen';
@@ -87,4 +88,13 @@ test('Search is disabled offline', async () => {
   await userEvent.paste(screen.getByLabelText('Postcode'), 'SW1A 1AA');
 
   expect(screen.getByRole('button', { name: 'Search' })).toBeDisabled();
+});
+
+test('Android’s back button cancels a name search', async () => {
+  renderScreen(FindScreen);
+  const nameField = await screen.findByLabelText('Search by name or constituency');
+
+  await pressAndroidBackButtonAfter(() => fireEvent(nameField, 'focus'));
+
+  expect(screen.getByLabelText('Postcode')).toBeVisible();
 });

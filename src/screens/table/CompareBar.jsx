@@ -1,6 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
-import { BackHandler, View } from 'react-native';
+import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -9,6 +7,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { MIN_COMPARED_MEMBER_COUNT } from '../../constants/comparison';
 import { spacing } from '../../constants/theme';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../hooks/useTheme';
 
@@ -18,15 +17,7 @@ const PROMPT = 'Tick two or three MPs';
 export function CompareBar({ members, onRemove, onCompare, onCancel }) {
   const styles = useStyles();
   useAnnouncement(PROMPT);
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onCancel();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onCancel]),
-  );
+  useAndroidBackButton(onCancel);
 
   return (
     <View style={styles.bar}>

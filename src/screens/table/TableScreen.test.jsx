@@ -1,12 +1,10 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { pressAndroidBackButtonAfter } from '../../../test/androidBackButton';
 import { failWithStatus } from '../../../test/fakeApiClient';
 import { renderScreen } from '../../../test/renderScreen';
 import { createInProgressTable, createTable, TABLE_ROWS } from '../../../test/tableFactories';
 import { useYearStore } from '../../stores/yearStore';
 import { TableScreen } from './TableScreen';
-
-jest.mock('expo-haptics');
 
 const ROW_LABEL_PATTERN = /^\S+ \S+, (Commonweal|Meridian), /;
 
@@ -186,12 +184,9 @@ describe('selecting members to compare', () => {
   });
 
   test('the hardware back button ends the selection', async () => {
-    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderTable();
-    await tickMembers(['Ada']);
-    const [, handleBackPress] = addEventListener.mock.lastCall;
 
-    await act(async () => handleBackPress());
+    await pressAndroidBackButtonAfter(() => tickMembers(['Ada']));
 
     expect(screen.queryByRole('button', { name: 'Cancel comparison' })).toBeNull();
   });

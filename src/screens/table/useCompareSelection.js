@@ -1,7 +1,6 @@
-import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
 import { MAX_COMPARED_MEMBER_COUNT } from '../../constants/comparison';
-import { showToast } from '../../stores/toastStore';
+import { showLimitToast } from '../../stores/toastStore';
 
 /** The members ticked for a comparison. A selection applies only to the year it was started in. */
 export function useCompareSelection(yearId) {
@@ -17,8 +16,7 @@ export function useCompareSelection(yearId) {
     } else if (members.length < MAX_COMPARED_MEMBER_COUNT) {
       setSelection({ yearId, members: [...members, row] });
     } else {
-      Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning);
-      showToast(`You can compare up to ${MAX_COMPARED_MEMBER_COUNT} MPs. Untick one first.`);
+      showLimitToast(`You can compare up to ${MAX_COMPARED_MEMBER_COUNT} MPs. Untick one first.`);
     }
   }
 

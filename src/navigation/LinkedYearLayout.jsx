@@ -1,12 +1,13 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 import { useYear, useYears } from '../hooks/useYears';
 import { showToast } from '../stores/toastStore';
 
-/** Makes the `year` of a link the global year, before the first frame, and then clears it. */
-export function useLinkedYear() {
-  const navigation = useNavigation();
-  const linkedYearId = useRoute().params.year;
+/**
+ * Wraps a screen. It makes the `year` parameter of its route the global year, before the first
+ * frame, and then clears the parameter.
+ */
+export function LinkedYearLayout({ route, navigation, children }) {
+  const linkedYearId = route.params?.year;
   const { data, isFetching } = useYears();
   const { yearId, selectYear } = useYear();
 
@@ -15,8 +16,11 @@ export function useLinkedYear() {
     const isAvailable = data.items.some(({ id }) => id === linkedYearId);
     // A saved year list can predate the linked year, so its refresh decides.
     if (!isAvailable && isFetching) return;
+
     if (isAvailable) selectYear(linkedYearId);
     else showToast(`The year in that link isn’t available. Showing ${yearId}.`);
     navigation.setParams({ year: undefined });
   }, [linkedYearId, data, isFetching, yearId, selectYear, navigation]);
+
+  return children;
 }
