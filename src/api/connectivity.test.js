@@ -25,6 +25,15 @@ test.each([
   expect(onlineManager.isOnline()).toBe(expected);
 });
 
+test('a successful probe overrides the system’s report of an unreachable network', async () => {
+  const [{ reachabilityTest }] = NetInfo.configure.mock.lastCall;
+  getLastListener(NetInfo.addEventListener)({ isConnected: true, isInternetReachable: false });
+
+  await reachabilityTest({ ok: true });
+
+  expect(onlineManager.isOnline()).toBe(true);
+});
+
 test('queries lose focus in the background', () => {
   getLastListener(AppState.addEventListener)('background');
 

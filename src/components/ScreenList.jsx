@@ -36,10 +36,12 @@ function NextPageState({ query }) {
 
 /** A FlashList with page padding and pull to refresh. With `pagedQuery` it loads further pages. */
 export function ScreenList({ pagedQuery, ListFooterComponent, ...props }) {
-  function loadNextPage() {
-    if (pagedQuery?.hasNextPage && !pagedQuery.isFetching && !pagedQuery.isFetchNextPageError) {
-      pagedQuery.fetchNextPage();
-    }
+  async function loadNextPage() {
+    const { hasNextPage, isFetchingNextPage, isFetchNextPageError } = pagedQuery ?? {};
+    if (!hasNextPage || isFetchingNextPage || isFetchNextPageError) return;
+    // FlashList reports the end once, so a report during a refetch waits for that refetch.
+    if (pagedQuery.isRefetching) await pagedQuery.refetch({ cancelRefetch: false });
+    pagedQuery.fetchNextPage();
   }
 
   return (
