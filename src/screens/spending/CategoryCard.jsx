@@ -12,10 +12,12 @@ import { useTheme } from '../../hooks/useTheme';
 
 /** Returns the card's `value` and its `details` lines. */
 function describeCategory(categoryTotal, share, profile) {
-  const { amountPence, nationalRank, tieCount, itemisedClaimCount } = categoryTotal;
+  const { amountPence, budgetState, nationalRank, tieCount, itemisedClaimCount } = categoryTotal;
   if (amountPence === null) {
     const claims = formatQuantity(itemisedClaimCount, 'itemised claim');
-    if (profile.hasAnnualTotals) return { value: 'Not published', details: [] };
+    if (profile.hasAnnualTotals) {
+      return { value: budgetState === 'none' ? 'No budget' : 'Not published', details: [] };
+    }
     return {
       value: null,
       details: [profile.hasClaimRows ? `${claims} so far` : 'No claims loaded'],

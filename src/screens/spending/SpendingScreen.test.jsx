@@ -45,6 +45,16 @@ test('a zero amount says how many members share it', async () => {
   expect(screen.getByText('548 MPs had £0.00')).toBeOnTheScreen();
 });
 
+test.each([
+  ['none', 'No budget'],
+  ['not_published', 'Not published'],
+])('a missing amount with budgetState %s reads "%s"', async (budgetState, expectedText) => {
+  const categoryTotal = createCategoryTotal('accommodation', { amountPence: null, budgetState });
+  await renderProfile({ categories: [categoryTotal] });
+
+  expect(screen.getByRole('button', { name: `Accommodation, ${expectedText}` })).toBeOnTheScreen();
+});
+
 test('a negative amount has no share of the total', async () => {
   await renderProfile({ categories: [createCategoryTotal('office', { amountPence: -248881 })] });
 
