@@ -1,8 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { createDefaultDraft } from '../../common/graphic/draft';
+import { createPersistedStore } from './createPersistedStore';
 
 /** The directory in file storage that holds the logos and thumbnails of drafts. */
 export const DRAFT_DIRECTORY = 'drafts';
@@ -30,32 +28,27 @@ export function createDraftFilePath(extension) {
 const omitDraft = (drafts, draftId) => drafts.filter(({ id }) => id !== draftId);
 
 /** `drafts` is ordered by `updatedAt`, newest first. */
-export const useDraftStore = create(
-  persist(
-    (set) => ({
-      drafts: [],
-      saveDraft: (draft) =>
-        set(({ drafts }) => ({
-          drafts: [
-            { ...draft, thumbnailPath: null, updatedAt: new Date().toISOString() },
-            ...omitDraft(drafts, draft.id),
-          ],
-        })),
-      deleteDraft: (draftId) => set(({ drafts }) => ({ drafts: omitDraft(drafts, draftId) })),
-      restoreDraft: (draft) =>
-        set(({ drafts }) => ({
-          drafts: [draft, ...omitDraft(drafts, draft.id)].sort(
-            (first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
-          ),
-        })),
-      /** Has no effect if the draft changed after `capturedDraft` was read. */
-      setThumbnail: (capturedDraft, thumbnailPath) =>
-        set(({ drafts }) => ({
-          drafts: drafts.map((draft) =>
-            draft === capturedDraft ? { ...draft, thumbnailPath } : draft,
-          ),
-        })),
-    }),
-    { name: 'drafts', version: 1, storage: createJSONStorage(() => AsyncStorage) },
-  ),
-);
+export const useDraftStore = createPersistedStore({ name: 'drafts', version: 1 }, (set) => ({
+  drafts: [],
+  saveDraft: (draft) =>
+    set(({ drafts }) => ({
+      drafts: [
+        { ...draft, thumbnailPath: null, updatedAt: new Date().toISOString() },
+        ...omitDraft(drafts, draft.id),
+      ],
+    })),
+  deleteDraft: (draftId) => set(({ drafts }) => ({ drafts: omitDraft(drafts, draftId) })),
+  restoreDraft: (draft) =>
+    set(({ drafts }) => ({
+      drafts: [draft, ...omitDraft(drafts, draft.id)].sort(
+        (first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
+      ),
+    })),
+  /** Has no effect if the draft changed after `capturedDraft` was read. */
+  setThumbnail: (capturedDraft, thumbnailPath) =>
+    set(({ drafts }) => ({
+      drafts: drafts.map((draft) =>
+        draft === capturedDraft ? { ...draft, thumbnailPath } : draft,
+      ),
+    })),
+}));

@@ -16,7 +16,13 @@ function PngPreview({ storedExport, width }) {
   return (
     <GraphicFrame width={width} label={storedExport.altText}>
       {uri && (
-        <Image aria-hidden source={uri} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+        <Image
+          aria-hidden
+          source={uri}
+          recyclingKey={uri}
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
       )}
       {isError && <FileIcon name="image-outline" width={width} />}
     </GraphicFrame>

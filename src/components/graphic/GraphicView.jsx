@@ -70,6 +70,7 @@ export function GraphicView({ graphic, width, hasWatermark, onImageLoad, ref }) 
             key={name}
             testID={`graphic-${name}`}
             source={imageUris[name]}
+            recyclingKey={imageUris[name]}
             contentFit="fill"
             cachePolicy="memory-disk"
             onLoad={() => onImageLoad?.(name)}

@@ -8,10 +8,6 @@ import { LogoError } from '../../services/logoPicker';
 import { useDraftStore } from '../../stores/draftStore';
 import { BuilderScreen } from './BuilderScreen';
 
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  notificationAsync: jest.fn(async () => {}),
-}));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 const getDrafts = () => useDraftStore.getState().drafts;

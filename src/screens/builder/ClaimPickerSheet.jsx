@@ -1,4 +1,3 @@
-import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MEASURE_LABELS } from '../../../common/categories';
@@ -14,15 +13,10 @@ import { Sheet } from '../../components/Sheet';
 import { spacing } from '../../constants/theme';
 import { useClaims } from '../../hooks/useClaims';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { showToast } from '../../stores/toastStore';
+import { showLimitToast } from '../../stores/toastStore';
 
 const SORT_LABELS = { newest: 'Newest', largest: 'Largest' };
-
-function refuseExtraClaim() {
-  showToast(`A graphic can show up to ${MAX_CLAIM_COUNT} claims. Remove one to add another.`);
-  // Rejects on a phone without a vibrator, where the toast is enough.
-  notificationAsync(NotificationFeedbackType.Warning).catch(() => {});
-}
+const LIMIT_MESSAGE = `A graphic can show up to ${MAX_CLAIM_COUNT} claims. Remove one to add another.`;
 
 function ClaimPicker({ profile, claims, onChange }) {
   const [searchText, setSearchText] = useState('');
@@ -40,7 +34,7 @@ function ClaimPicker({ profile, claims, onChange }) {
 
   function toggleClaim(claim) {
     if (isChosen(claim)) onChange({ claims: claims.filter(({ id }) => id !== claim.id) });
-    else if (claims.length >= MAX_CLAIM_COUNT) refuseExtraClaim();
+    else if (claims.length >= MAX_CLAIM_COUNT) showLimitToast(LIMIT_MESSAGE);
     else onChange({ claims: [...claims, claim] });
   }
 

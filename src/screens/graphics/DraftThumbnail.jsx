@@ -75,7 +75,12 @@ export function DraftThumbnail({ draft }) {
   }
   return (
     <GraphicFrame width={THUMBNAIL_WIDTH}>
-      <Image testID="draft-thumbnail" source={uri} style={StyleSheet.absoluteFill} />
+      <Image
+        testID="draft-thumbnail"
+        source={uri}
+        recyclingKey={uri}
+        style={StyleSheet.absoluteFill}
+      />
     </GraphicFrame>
   );
 }
