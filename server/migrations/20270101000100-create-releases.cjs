@@ -20,7 +20,7 @@ module.exports = {
         is_sample boolean NOT NULL,
         parliament_download_date date,
         register_date date,
-        register_id integer,
+        register_skipped_member_ids integer[] NOT NULL DEFAULT '{}',
         interest_categories jsonb NOT NULL DEFAULT '[]'
       );
 

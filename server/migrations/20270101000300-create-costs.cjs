@@ -37,11 +37,15 @@ module.exports = {
       RETURN strip(to_tsvector('simple', normalized_text) || to_tsvector('english', normalized_text));
 
       -- Every word of query_text must match, as a prefix or by its stem. NULL if it has no words.
+      -- One or two characters must match whole: as prefixes, "B&Q" would find "Business Quarterly".
       CREATE FUNCTION build_claim_query(query_text text) RETURNS tsquery
       LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
       RETURN (
         SELECT string_agg(
-          '(' || concat_ws(' | ', word || ':*', (ts_lexize('english_stem', word))[1]) || ')', ' & '
+          CASE WHEN length(word) <= 2 THEN word
+          ELSE '(' || concat_ws(' | ', word || ':*', (ts_lexize('english_stem', word))[1]) || ')'
+          END,
+          ' & '
         )::tsquery
         FROM string_to_table(normalize_search_text(query_text), ' ') AS word
       );

@@ -14,7 +14,7 @@ import { createRandom } from './random.js';
 import { PARLIAMENT_DOWNLOAD_DATE } from './scenarios.js';
 
 /** Small enough for each test file to import. `claimsPerYear` counts itemised claims, roughly. */
-export const DEFAULT_SCALE = {
+const DEFAULT_SCALE = {
   yearCount: 6,
   claimYearCount: 4,
   claimsPerYear: 3000,

@@ -20,8 +20,9 @@ function groupPayments(interests) {
   return interests.filter((interest) => !interestIds.has(interest.parentId)).flatMap(withPayments);
 }
 
-function getEmptyReason(member, registerDate) {
+function getEmptyReason(member, { registerDate, registerSkippedMemberIds }) {
   if (!member.isCurrent) return 'former_member';
+  if (registerSkippedMemberIds.includes(member.id)) return 'not_loaded';
   // A member elected after the register was published cannot be in it.
   const isCovered = registerDate && member.servicePeriods.at(-1).fromDate <= registerDate;
   return isCovered ? 'none_listed' : 'not_loaded';
@@ -44,7 +45,7 @@ export async function listInterests(database, { memberId }) {
 
   return {
     items: groupPayments(rows.map(toInterest)),
-    emptyReason: rows.length > 0 ? null : getEmptyReason(member, release.registerDate),
+    emptyReason: rows.length > 0 ? null : getEmptyReason(member, release),
     registerDate: release.registerDate,
     loadedCategories: release.interestCategories,
     sourceUrl: getParliamentUrl(memberId, 'registeredinterests'),

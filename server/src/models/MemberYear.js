@@ -5,7 +5,7 @@ import { DataTypes } from 'sequelize';
  * whether or not the member sat in it.
  */
 export function defineModel(database) {
-  const MemberYear = database.define(
+  database.define(
     'MemberYear',
     {
       memberId: { type: DataTypes.INTEGER, primaryKey: true },
@@ -44,8 +44,4 @@ export function defineModel(database) {
     },
     { tableName: 'member_years' },
   );
-
-  MemberYear.associate = ({ Member }) => {
-    MemberYear.belongsTo(Member, { foreignKey: 'memberId', as: 'member' });
-  };
 }

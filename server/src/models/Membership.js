@@ -2,7 +2,7 @@ import { DataTypes } from 'sequelize';
 
 /** One Commons seat held in one Parliament. Both dates are inclusive. */
 export function defineModel(database) {
-  const Membership = database.define(
+  database.define(
     'Membership',
     {
       memberId: { type: DataTypes.INTEGER, primaryKey: true },
@@ -15,8 +15,4 @@ export function defineModel(database) {
     },
     { tableName: 'memberships' },
   );
-
-  Membership.associate = ({ Member }) => {
-    Membership.belongsTo(Member, { foreignKey: 'memberId', as: 'member' });
-  };
 }

@@ -11,7 +11,8 @@ export function defineModel(database) {
       parliamentDownloadDate: DataTypes.DATEONLY,
       /** Date of the register of interests. Null until interests are loaded. */
       registerDate: DataTypes.DATEONLY,
-      registerId: DataTypes.INTEGER,
+      /** Members whose entries were skipped, because they were unknown when the register loaded. */
+      registerSkippedMemberIds: DataTypes.ARRAY(DataTypes.INTEGER),
       /** The loaded categories in register order: [{ number: "1.1", name }]. */
       interestCategories: DataTypes.JSONB,
     },

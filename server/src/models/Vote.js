@@ -2,7 +2,7 @@ import { DataTypes } from 'sequelize';
 
 /** How a member voted in a division. An absent member has no row. */
 export function defineModel(database) {
-  const Vote = database.define(
+  database.define(
     'Vote',
     {
       memberId: { type: DataTypes.INTEGER, primaryKey: true },
@@ -15,8 +15,4 @@ export function defineModel(database) {
     },
     { tableName: 'votes' },
   );
-
-  Vote.associate = ({ Division }) => {
-    Vote.belongsTo(Division, { foreignKey: 'divisionId', as: 'division' });
-  };
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, it } from 'node:test';
+import { listInterests } from '../../src/interests/queries.js';
 import {
   createClaimsFile,
   createMembersFile,
@@ -10,7 +11,8 @@ import {
 import { useReleaseDatabase } from './support/releaseDatabase.js';
 import { createDivision, createHistory, createInterestRow, toCsv } from './support/sourceFiles.js';
 
-const { findRow, findRows, hashTables, importFiles, importFixture } = useReleaseDatabase();
+const context = useReleaseDatabase();
+const { findRow, findRows, hashTables, importFiles, importFixture } = context;
 
 const findPart = (summary, name) => summary.parts.find((part) => part.name === name);
 const REVISED_TOTALS = {
@@ -120,6 +122,13 @@ describe('votes and interests of an unknown member', () => {
     assert.equal(findPart(summary, 'divisions').unknownMemberRowCount, 1);
     assert.equal(findPart(summary, 'interests').unknownMemberRowCount, 1);
     assert.deepEqual(await findRows('Vote', { memberId: 300 }), []);
+  });
+
+  it('are not reported as "none listed" after an update of the members alone', async () => {
+    await importFixture(files);
+    await importFiles({ [PATHS.members]: createMembersFile(NEW_MEMBER) });
+    const { emptyReason } = await listInterests(context.database, { memberId: 300 });
+    assert.equal(emptyReason, 'not_loaded');
   });
 
   it('load from the same files once the member is known', async () => {

@@ -7,7 +7,7 @@ const DELIMITERS = [',', ';', '\t'];
 const MAX_HEADER_LINE = 30;
 
 /** Column names are compared without case, spacing or punctuation: "Wind-up spend" → "windupspend". */
-export function toColumnKey(columnName) {
+function toColumnKey(columnName) {
   return columnName.toLowerCase().replace(/[^a-z0-9]/g, '');
 }
 

@@ -104,11 +104,10 @@ function parseCategoryNumber(path) {
   return { categoryNumber, categoryOrder: major * 100 + minor };
 }
 
-/** Reads the CSV files of one register. Returns its interests in register order, its date and id. */
+/** Reads the CSV files of one register. Returns its interests in register order, and its date. */
 export async function readRegister(paths) {
   const entriesById = new Map();
   let registerDate = '';
-  let registerId = 0;
 
   for (const path of paths) {
     const categoryFields = parseCategoryNumber(path);
@@ -124,12 +123,11 @@ export async function readRegister(paths) {
 
       const rowRegisterDate = row.parse('Version 1 Register Date', parseDate);
       if (rowRegisterDate > registerDate) registerDate = rowRegisterDate;
-      registerId = Math.max(registerId, row.parse('Version 1 Register Id', parseId));
     }
   }
 
   const interests = [...entriesById.values()]
     .map(({ interest }) => interest)
     .sort((first, second) => first.categoryOrder - second.categoryOrder);
-  return { interests, registerDate, registerId };
+  return { interests, registerDate };
 }
