@@ -20,14 +20,13 @@ const TABLE_SQL = `
   ORDER BY total_pence DESC NULLS LAST, sort_name, member_id`;
 
 function toTableRow(row) {
-  const budgetState = findMeasure(row.totals, 'accommodation')?.budgetState ?? 'none';
   return {
     ...toMemberSummary(row),
     partyAbbreviation: row.partyAbbreviation ?? row.party,
     isPartYear: row.isPartYear,
     leftDuringYear: row.leftDuringYear,
     periods: row.isPartYear ? row.periods : [],
-    hasAccommodationBudget: budgetState !== 'none',
+    hasAccommodationBudget: findMeasure(row.totals, 'accommodation')?.budgetState !== 'none',
     amountsPence: pickByMeasure(row.totals, 'amountPence'),
     ranks: pickByMeasure(row.totals, 'nationalRank'),
     tieCounts: pickByMeasure(row.totals, 'tieCount'),

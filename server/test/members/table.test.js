@@ -63,9 +63,16 @@ test('takes the typical total from the full-year members', () => {
 });
 
 test('leaves members without the budget out of typical accommodation', () => {
-  const rows = table.items.filter((row) => !row.isPartYear && row.hasAccommodationBudget);
+  const rows = table.items.filter(
+    (row) => !row.isPartYear && row.hasAccommodationBudget && row.amountsPence.total !== null,
+  );
   assert.equal(table.typicalPence.accommodation, getMedian(rows, 'accommodation'));
   assert.equal(table.typicalMemberCounts.accommodation, rows.length);
+});
+
+test('does not say "no budget" of a member whom IPSA does not list', () => {
+  const { hasAccommodationBudget, amountsPence } = findRow(MEMBERS.noIpsaRow);
+  assert.deepEqual([hasAccommodationBudget, amountsPence.accommodation], [true, null]);
 });
 
 test('has each party’s member count and typical total', () => {
