@@ -16,8 +16,9 @@ export function createDatabase(databaseUrl, options = {}) {
     logging: false,
     define: { underscored: true, timestamps: false },
     hooks: {
-      // Member search: at the default of 0.6, a surname with one missing letter does not match.
-      afterConnect: (connection) => connection.query('SET pg_trgm.word_similarity_threshold = 0.4'),
+      // Member search: at the default of 0.6, a surname with a missing or swapped letter does not match.
+      afterConnect: (connection) =>
+        connection.query('SET pg_trgm.word_similarity_threshold = 0.35'),
     },
     ...options,
   });

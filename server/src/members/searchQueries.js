@@ -5,10 +5,10 @@ import { MEMBER_SUMMARY_COLUMNS_SQL, toMemberSummary } from './memberSummary.js'
 const MAX_RESULT_COUNT = 20;
 
 // The trigram index finds similar rows. A row is exact if each word typed starts one of its words.
+// A typo is compared with whole words, or any longer word with the same start would rank above it.
 const SEARCH_SQL = `
   WITH matches AS (
     SELECT member_years.*,
-      word_similarity(normalize_search_text($q), search_text) AS similarity,
       ' ' || search_text LIKE ALL (ARRAY(
         SELECT '% ' || word || '%' FROM string_to_table(normalize_search_text($q), ' ') AS word
       )) AS is_exact
@@ -19,7 +19,12 @@ const SEARCH_SQL = `
     (SELECT service_periods FROM members WHERE id = member_id) AS "servicePeriods"
   FROM matches AS member_years
   WHERE is_exact OR NOT EXISTS (SELECT FROM matches WHERE is_exact)
-  ORDER BY is_exact AND is_member DESC, similarity DESC, is_member DESC,
+  ORDER BY is_exact AND is_member DESC,
+    CASE WHEN is_exact THEN word_similarity(normalize_search_text($q), search_text)
+      ELSE strict_word_similarity(normalize_search_text($q), search_text)
+        + word_similarity(normalize_search_text($q), search_name)
+    END DESC,
+    is_member DESC,
     strpos(' ' || search_name, ' ' || normalize_search_text($q)) = 0, sort_name, member_id
   LIMIT ${MAX_RESULT_COUNT}`;
 

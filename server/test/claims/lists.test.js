@@ -88,6 +88,10 @@ for (const [description, q, expectedClaim] of [
   });
 }
 
+test('does not read a single letter as the start of a word', async () => {
+  assert.deepEqual((await getBody(UNUSUAL_CLAIMS_PATH, { q: 'S&D' })).items, []);
+});
+
 test('reads a plus sign in any filter as a space', async () => {
   const query = 'status=Part+Paid&q=standing+desk&costType=Equipment+-+purchase';
   assert.equal((await getBody(`${UNUSUAL_CLAIMS_PATH}?${query}`)).items.length, 1);

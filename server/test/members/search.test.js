@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { MEMBERS, SEATS } from '../../dev/sample/scenarios.js';
 import { startTestApi } from '../support/api.js';
 
-const { getBody } = await startTestApi();
+const { database, getBody } = await startTestApi();
 
 const search = async (q) => (await getBody('/members/search', { q })).items;
 
@@ -21,6 +21,16 @@ for (const [description, q, expectedMember] of [
 ]) {
   test(`finds a member by ${description}`, async () => {
     assert.equal((await search(q))[0].memberId, expectedMember.id);
+  });
+}
+
+for (const q of ['brumer', 'brumler']) {
+  test(`ranks Brulmer above a seat that starts like the typo "${q}"`, async () => {
+    const updateMember = ({ id }, values) =>
+      database.models.MemberYear.update(values, { where: { memberId: id } });
+    await updateMember(MEMBERS.tiedFirst, { name: 'Ada Brulmer' });
+    await updateMember(MEMBERS.tiedSecond, { constituency: 'Brumfordshire' });
+    assert.equal((await search(q))[0].memberId, MEMBERS.tiedFirst.id);
   });
 }
 
