@@ -484,7 +484,9 @@ components:
     ClaimWords:
       name: q
       in: query
-      description: Every word must match the claim's description or cost type, by prefix or stem.
+      description: |
+        Every word must match the claim's description or cost type: by prefix or stem, or whole if
+        it has one or two characters.
       allowReserved: true
       allowEmptyValue: true
       schema: { $ref: '#/components/schemas/SearchText' }
@@ -821,6 +823,7 @@ components:
         - parliamentUrl
         - servicePeriods
         - isCurrentMember
+        - currentSeat
         - currentMember
         - yearId
         - hasAnnualTotals
@@ -856,6 +859,13 @@ components:
           description: All Commons service, oldest first. A dissolution does not split a period.
           items: { $ref: '#/components/schemas/Period' }
         isCurrentMember: { type: boolean, description: Sits today. }
+        currentSeat:
+          description: The member's constituency and party today. Null for a former member.
+          type: [object, 'null']
+          required: [constituency, party]
+          properties:
+            constituency: { type: string }
+            party: { type: string }
         currentMember:
           description: Who holds this member's seat today, if that is someone else.
           oneOf: [{ $ref: '#/components/schemas/MemberSummary' }, { type: 'null' }]

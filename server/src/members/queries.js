@@ -36,6 +36,16 @@ async function findOtherSeatHolder(database, { memberId, constituency, transacti
   return holder ? toMemberSummary(holder) : null;
 }
 
+async function findCurrentSeat(database, { member, transaction }) {
+  const membership = await database.models.Membership.findOne({
+    where: { memberId: member.id, toDate: null },
+    raw: true,
+    transaction,
+  });
+  if (!membership) return null;
+  return { constituency: membership.constituencyName, party: member.partyHistory.at(-1).name };
+}
+
 function sumItemisedClaimsByCategory(database, { memberId, yearId, transaction }) {
   return selectRows(
     database,
@@ -93,6 +103,7 @@ export async function getMemberProfile(database, { memberId, yearId, transaction
     parliamentUrl: getParliamentUrl(id, 'career'),
     servicePeriods: member.servicePeriods,
     isCurrentMember: member.isCurrent,
+    currentSeat: await findCurrentSeat(database, { member, transaction }),
     currentMember: await findOtherSeatHolder(database, { memberId, constituency, transaction }),
     yearId: year.id,
     hasAnnualTotals: year.hasAnnualTotals,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { MEMBERS, UNKNOWN_MEMBER_ID, YEARS } from '../../dev/sample/scenarios.js';
+import { MEMBERS, PARTIES, SEATS, UNKNOWN_MEMBER_ID, YEARS } from '../../dev/sample/scenarios.js';
 import { assertProblem, startTestApi } from '../support/api.js';
 
 const { request, getBody } = await startTestApi();
@@ -14,6 +14,20 @@ test('has the total and the categories of the annual file', async () => {
   const amounts = profile.categories.map(({ category, amountPence }) => [category, amountPence]);
   assert.equal(profile.totalPence, 29_146_835);
   assert.deepEqual(Object.fromEntries(amounts), MEMBERS.capitalCurrent.spendPence[YEARS.current]);
+});
+
+test('gives today’s constituency in an earlier year', async () => {
+  const { currentSeat } = await getProfile(MEMBERS.heldAcrossElection, YEARS.byElection);
+  assert.equal(currentSeat.constituency, SEATS.heldAcrossElection.names[2024]);
+});
+
+test('gives today’s party in an earlier year', async () => {
+  const { currentSeat } = await getProfile(MEMBERS.partyChange, YEARS.withoutClaims);
+  assert.equal(currentSeat.party, PARTIES.meridian.name);
+});
+
+test('gives a former member no current seat', async () => {
+  assert.equal((await getProfile(MEMBERS.capitalFormer)).currentSeat, null);
 });
 
 test('gives tied members one rank and counts them', async () => {
