@@ -57,8 +57,9 @@ export class AppDriver {
 
   async selectYear(yearId) {
     await this.press(/^Financial year/);
-    await this.page.getByRole('radio', { name: new RegExp(`^${yearId}`) }).click();
-    await expect(this.page.getByRole('dialog')).toBeHidden();
+    const sheet = this.page.getByRole('dialog');
+    await sheet.getByRole('radio', { name: new RegExp(`^${yearId}`) }).click();
+    await expect(sheet).toBeHidden();
   }
 
   async setAirplaneMode(isEnabled) {
