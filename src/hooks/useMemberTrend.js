@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, usePrefetchQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../services/ServicesContext';
 import { createRequestOptions, useApiQuery } from './useApiQuery';
 import { useIsOnline } from './useIsOnline';
@@ -7,6 +7,12 @@ import { useYear } from './useYears';
 /** @returns {import('@tanstack/react-query').UseQueryResult<import('../api/client').Schemas['Trend']>} */
 export function useMemberTrend(memberId) {
   return useApiQuery(`/members/${memberId}/trend`);
+}
+
+/** Starts loading the trend for a chart that mounts later, which saves a round trip. */
+export function usePrefetchMemberTrend(memberId) {
+  const { apiClient } = useServices();
+  usePrefetchQuery(createRequestOptions(apiClient, `/members/${memberId}/trend`));
 }
 
 /**

@@ -12,6 +12,7 @@ import { TrendSection } from '../../components/trend/TrendSection';
 import { YearButton } from '../../components/YearButton';
 import { spacing } from '../../constants/theme';
 import { useMemberProfile } from '../../hooks/useMemberProfile';
+import { usePrefetchMemberTrend } from '../../hooks/useMemberTrend';
 import { openLink } from '../../services/links';
 import { CategoryCard } from './CategoryCard';
 import { OtherSeatHolders } from './OtherSeatHolders';
@@ -103,6 +104,7 @@ function Profile({ profile, postcode }) {
 
 export function SpendingScreen({ memberId, postcode }) {
   const query = useMemberProfile(memberId);
+  usePrefetchMemberTrend(memberId);
   const navigation = useNavigation();
   // The header takes over the name once it has scrolled away, so figures are never anonymous.
   const [isNameHidden, setIsNameHidden] = useState(false);

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { createCategoryTotal, createMemberSummary, createProfile } from '../../../test/factories';
 import { failWithStatus } from '../../../test/fakeApiClient';
@@ -16,6 +16,17 @@ async function renderProfile(overrides) {
   renderSpending(createProfile(overrides));
   await screen.findByText('Imogen Tarrant');
 }
+
+test('the trend is requested without waiting for the profile', async () => {
+  const getTrend = jest.fn(() => ({ items: [] }));
+
+  renderScreen(SpendingScreen, {
+    props: { memberId: 7 },
+    routes: { 'GET /members/7': () => new Promise(() => {}), 'GET /members/7/trend': getTrend },
+  });
+
+  await waitFor(() => expect(getTrend).toHaveBeenCalled());
+});
 
 test('the total says that it is not a salary', async () => {
   await renderProfile();
