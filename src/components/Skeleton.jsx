@@ -10,7 +10,7 @@ import { radii, spacing } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 
 /** Pulses its placeholder blocks. Reanimated disables the pulse under reduced motion. */
-export function Skeleton({ children }) {
+function Skeleton({ children }) {
   const opacity = useSharedValue(1);
   useEffect(() => {
     opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true));
@@ -28,7 +28,7 @@ export function Skeleton({ children }) {
   );
 }
 
-export function SkeletonBlock({ height, width = '100%', radius = radii.card }) {
+function SkeletonBlock({ height, width = '100%', radius = radii.card }) {
   const { colours } = useTheme();
   return <View style={{ height, width, borderRadius: radius, backgroundColor: colours.track }} />;
 }
