@@ -56,6 +56,7 @@ export function createProfile(overrides) {
     parliamentUrl: 'https://parliament.example/members/7',
     servicePeriods: [{ fromDate: '2015-05-07', toDate: null }],
     isCurrentMember: true,
+    currentSeat: { constituency: summary.constituency, party: summary.party },
     currentMember: null,
     yearId: '2025-26',
     hasAnnualTotals: true,

@@ -31,11 +31,17 @@ function getAvatar({ draft, profile, config }) {
   };
 }
 
+/** Adds the year to a sitting member's `field` that has since changed, or it would read as today's. */
+function formatYearValue(profile, field) {
+  const hasChanged = profile.currentSeat && profile.currentSeat[field] !== profile[field];
+  return hasChanged ? `${profile[field]} in ${profile.yearId}` : profile[field];
+}
+
 function getMemberLines({ draft: { details }, profile }) {
   const role = profile.isCurrentMember ? 'MP' : 'Former MP';
   return [
-    details.constituency && `${role} for ${profile.constituency}`,
-    details.party && profile.party,
+    details.constituency && `${role} for ${formatYearValue(profile, 'constituency')}`,
+    details.party && formatYearValue(profile, 'party'),
     !profile.isCurrentMember && `MP from ${profile.servicePeriods.map(formatPeriod).join(' and ')}`,
   ].filter(Boolean);
 }

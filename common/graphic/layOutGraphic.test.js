@@ -19,6 +19,7 @@ const NO_DETAILS = { portrait: false, constituency: false, party: false, source:
 const CLAIM_LIST = { layout: 'claim_list' };
 const FORMER_MEMBER = {
   isCurrentMember: false,
+  currentSeat: null,
   servicePeriods: [{ fromDate: '2015-05-07', toDate: '2025-10-14' }],
   periods: [{ fromDate: '2025-04-01', toDate: '2025-10-14' }],
   isPartYear: true,
@@ -65,6 +66,13 @@ test.each([
 
 test('a former member is not called the MP for the seat', () => {
   expect(getLines({ profile: FORMER_MEMBER })).toContain('Former MP for Eastmere North');
+});
+
+test.each([
+  [{ constituency: 'Westmere', party: 'Harbour Party' }, 'MP for Eastmere North in 2025-26'],
+  [{ constituency: 'Eastmere North', party: 'Lantern Party' }, 'Harbour Party in 2025-26'],
+])('a member who now sits as %j has the line "%s"', (currentSeat, line) => {
+  expect(getLines({ profile: { currentSeat } })).toContain(line);
 });
 
 describe('portraits', () => {
