@@ -28,7 +28,7 @@ export function defineModel(database) {
       isMember: DataTypes.BOOLEAN,
       /** The member sat, and missed a day on which the House had members. */
       isPartYear: DataTypes.BOOLEAN,
-      /** Service ended within the year and did not resume in it. Re-election is not leaving. */
+      /** Service ended before the year's last sitting day and did not resume in the year. */
       leftDuringYear: DataTypes.BOOLEAN,
       /**
        * Member.servicePeriods clipped to the year. toDate is null only for a sitting member in

@@ -65,6 +65,14 @@ describe('the typical full year', () => {
     assert.equal((await findStatistic('2023-24', 'accommodation')).medianMemberCount, 19);
   });
 
+  it('leaves members with an empty budget cell and no spend out of accommodation', async () => {
+    await importTotals2023(MEMBER_IDS_2023, {
+      101: { 'Accommodation budget': '', 'Accommodation spend': '0' },
+      102: { 'Accommodation budget': '' },
+    });
+    assert.equal((await findStatistic('2023-24', 'accommodation')).medianMemberCount, 19);
+  });
+
   it('is also given per party', async () => {
     const parties = [[HARBOUR_PARTY, '2019-12-12']];
     const history = createHistory(120, [[1020, '2019-12-12', '2024-05-30']], { parties });

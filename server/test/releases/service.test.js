@@ -51,6 +51,16 @@ describe('describeYearService', () => {
     assert.equal(describeService(2014, toPeriods(['2010-05-06', '2015-03-30'])).isPartYear, false);
   });
 
+  for (const [startYear, leavingDate] of [
+    [2013, '2014-03-31'],
+    [2014, '2015-03-30'],
+  ]) {
+    it(`does not count leaving on ${leavingDate}, the last sitting day, as within the year`, () => {
+      const memberships = toPeriods(['2010-05-06', leavingDate]);
+      assert.equal(describeService(startYear, memberships).leftDuringYear, false);
+    });
+  }
+
   it('does not count re-election as leaving', () => {
     assert.equal(describeService(2014, FULL_SERVICE).leftDuringYear, false);
   });

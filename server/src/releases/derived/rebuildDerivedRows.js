@@ -14,11 +14,14 @@ const UPDATE_YEAR_COUNTS_SQL = `
         WHERE year_id = financial_years.id AND NOT is_aggregate
       )`;
 
+// Files before 2013-14 leave budgets empty, and there zero spend is the only sign of no budget.
+const NO_BUDGET_SQL = `(budget_state = 'none' OR budget_state = 'not_published' AND amount_pence = 0)`;
+
 const UPDATE_RANKS_SQL = `
   WITH classified AS (
     SELECT member_id, year_id, measure, amount_pence,
            is_member AND amount_pence IS NOT NULL AS is_ranked,
-           NOT is_part_year AND (measure <> 'accommodation' OR budget_state <> 'none') AS is_typical
+           NOT is_part_year AND NOT (measure = 'accommodation' AND ${NO_BUDGET_SQL}) AS is_typical
     FROM member_totals JOIN member_years USING (member_id, year_id)
   ),
   ranked AS (

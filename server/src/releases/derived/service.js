@@ -64,14 +64,14 @@ export function describeYearService(servicePeriods, year, dissolutions) {
   }
 
   const leavingDate = periods.at(-1).toDate;
-  const leftDuringYear = leavingDate !== null && leavingDate <= year.endDate;
   const joinedLate = hasSittingDay(
     toDayNumber(year.startDate),
     toDayNumber(periods[0].fromDate) - 1,
     dissolutions,
   );
-  const leftEarly =
-    leftDuringYear &&
+  // A member who sat to the year's last sitting day closes their office in the next year.
+  const leftDuringYear =
+    leavingDate !== null &&
     hasSittingDay(toDayNumber(leavingDate) + 1, toDayNumber(year.endDate), dissolutions);
 
   function clipToDate(toDate) {
@@ -81,7 +81,7 @@ export function describeYearService(servicePeriods, year, dissolutions) {
 
   return {
     isMember: true,
-    isPartYear: joinedLate || leftEarly || periods.length > 1,
+    isPartYear: joinedLate || leftDuringYear || periods.length > 1,
     leftDuringYear,
     periods: periods.map(({ fromDate, toDate }) => ({
       fromDate: fromDate > year.startDate ? fromDate : year.startDate,
