@@ -14,8 +14,8 @@ import { waitUntil } from '../support/waitUntil.js';
 const { database, databaseUrl, drop } = await createTestDatabase();
 after(drop);
 
-function startCommand(commandArguments, environment) {
-  const child = spawn(process.execPath, commandArguments, {
+function startCommand(commandArguments, environment, executable = process.execPath) {
+  const child = spawn(executable, commandArguments, {
     cwd: new URL('../..', import.meta.url),
     env: {
       ...process.env,
@@ -62,6 +62,13 @@ test('the server finishes a request in progress before it exits', async (context
   const [response] = await Promise.all([request.get('/config'), stopDuringQuery()]);
 
   assert.deepEqual([response.status, (await result).exitCode], [200, 0]);
+});
+
+test('SIGTERM to npm start stops the server', async () => {
+  const { child, result, waitForOutput } = startCommand(['start'], {}, 'npm');
+  await waitForOutput(/"msg":"listening"/);
+  child.kill('SIGTERM');
+  assert.match((await result).stdout, /"msg":"stopping"/);
 });
 
 for (const script of ['src/server.js', 'dev/server.js', 'scripts/migrate.js']) {
