@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { checkConnection } from './database/availability.js';
 import { createDatabase } from './database/connection.js';
 import { createRenderer } from './graphics/createRenderer.js';
+import { createHttpServer } from './http/createHttpServer.js';
 import { createLogger } from './monitoring/logger.js';
 import { startBillingJobs } from './purchases/jobs.js';
 
@@ -23,7 +23,7 @@ async function checkSchema(database) {
 }
 
 async function listen(app, port) {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app).listen(port);
+  const server = createHttpServer(app, { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }).listen(port);
   try {
     await once(server, 'listening');
     return server;
