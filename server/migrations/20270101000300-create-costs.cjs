@@ -31,23 +31,30 @@ module.exports = {
         PRIMARY KEY (year_id, measure)
       );
 
-      -- Each word is indexed as written, for prefix matches, and as its English stem.
-      CREATE FUNCTION build_claim_vector(normalized_text text) RETURNS tsvector
+      -- Each word is indexed as written, for prefix matches, and as its English stem. Every lexeme
+      -- starts with year_id's first year ("2025toner"), so a search reads no other year's entries.
+      -- Words are cut to 200 characters, which leaves room for the year within the lexeme limit.
+      CREATE FUNCTION build_claim_vector(year_id text, normalized_text text) RETURNS tsvector
       LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
-      RETURN strip(to_tsvector('simple', normalized_text) || to_tsvector('english', normalized_text));
+      RETURN array_to_tsvector(ARRAY(
+        SELECT left(year_id, 4) || left(lexeme, 200)
+        FROM unnest(to_tsvector('simple', normalized_text) || to_tsvector('english', normalized_text))
+      ));
 
       -- Every word of query_text must match, as a prefix or by its stem. NULL if it has no words.
       -- One or two characters must match whole: as prefixes, "B&Q" would find "Business Quarterly".
-      CREATE FUNCTION build_claim_query(query_text text) RETURNS tsquery
+      CREATE FUNCTION build_claim_query(year_id text, query_text text) RETURNS tsquery
       LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
       RETURN (
         SELECT string_agg(
-          CASE WHEN length(word) <= 2 THEN word
-          ELSE '(' || concat_ws(' | ', word || ':*', (ts_lexize('english_stem', word))[1]) || ')'
+          CASE WHEN length(word) <= 2 THEN year || word
+          ELSE '(' || concat_ws(' | ', year || word || ':*', year || stems[1]) || ')'
           END,
           ' & '
         )::tsquery
-        FROM string_to_table(normalize_search_text(query_text), ' ') AS word
+        FROM left(year_id, 4) AS year,
+          string_to_table(normalize_search_text(query_text), ' ') AS word,
+          ts_lexize('english_stem', word) AS stems
       );
 
       CREATE TABLE claims (
@@ -75,8 +82,7 @@ module.exports = {
       CREATE INDEX claims_by_member ON claims (year_id, member_id, category);
       CREATE INDEX claims_by_date ON claims (year_id, date, id) WHERE NOT is_aggregate;
       CREATE INDEX claims_by_amount ON claims (year_id, amount_pence, id) WHERE NOT is_aggregate;
-      CREATE INDEX claims_search ON claims
-        USING gin (year_id, search_vector) WHERE NOT is_aggregate;
+      CREATE INDEX claims_search ON claims USING gin (search_vector) WHERE NOT is_aggregate;
 
       CREATE TABLE claim_statistics (
         year_id text NOT NULL,

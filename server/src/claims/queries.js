@@ -24,7 +24,7 @@ const FILTER_CONDITIONS = {
   category: 'category = $category',
   costType: 'lower(cost_type) = lower($costType)',
   status: 'status = $status',
-  q: 'search_vector @@ build_claim_query($q)',
+  q: 'search_vector @@ build_claim_query($yearId, $q)',
 };
 
 const SELECT_CLAIMS_SQL = `

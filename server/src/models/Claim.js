@@ -2,7 +2,8 @@ import { DataTypes } from 'sequelize';
 
 /**
  * One row of IPSA's claims file. The table also has search_vector, which is matched with
- * `search_vector @@ build_claim_query($text)`. Year-wide indexes cover only `NOT is_aggregate`.
+ * `search_vector @@ build_claim_query($yearId, $text)`. Year-wide indexes cover only
+ * `NOT is_aggregate`.
  */
 export function defineModel(database) {
   database.define(

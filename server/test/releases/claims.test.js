@@ -96,7 +96,7 @@ describe('the claim search index', () => {
   ]) {
     it(`${isMatchExpected ? 'matches' : 'does not match'} "${queryText}"`, async () => {
       await importClaims({ Details: 'Café meeting' });
-      const sql = 'SELECT id FROM claims WHERE search_vector @@ build_claim_query($1)';
+      const sql = 'SELECT id FROM claims WHERE search_vector @@ build_claim_query(year_id, $1)';
       assert.equal((await query(sql, [queryText])).length, Number(isMatchExpected));
     });
   }

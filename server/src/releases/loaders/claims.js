@@ -39,7 +39,7 @@ const INSERT_ADDED_SQL = `
   WITH added AS (
     INSERT INTO claims (id, cost_type, ${UNCHANGED_COLUMNS}, search_vector)
     SELECT id, cost_type, ${UNCHANGED_COLUMNS},
-           build_claim_vector(normalize_search_text(
+           build_claim_vector(year_id, normalize_search_text(
              concat_ws(' ', description, short_description, cost_type)
            ))
     FROM year_claims
