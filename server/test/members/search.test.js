@@ -14,6 +14,7 @@ for (const [description, q, expectedMember] of [
   ['words in another order', 'Thackwell, Imogen', MEMBERS.capitalCurrent],
   ['a missing letter', 'thakwell', MEMBERS.capitalCurrent],
   ['two swapped letters', 'imogen thackewll', MEMBERS.capitalCurrent],
+  ['two swapped letters in a short name', 'imgoen', MEMBERS.capitalCurrent],
   ['a name without its accents', 'sion glyndwr', MEMBERS.accentedName],
   ['a name without its apostrophe', 'oharrowell', MEMBERS.apostropheName],
   ['a typographic apostrophe', 'O’Harrowell', MEMBERS.apostropheName],
