@@ -135,3 +135,11 @@ test('a GIF named logo.png is refused with the cause', async ({ app, page }) => 
   await expect(app.getText(/isn’t a PNG or JPEG/)).toBeVisible();
   await expect(getLogo(page)).toHaveCount(0);
 });
+
+test('initials replace a portrait that fails to load in the preview', async ({ app, page }) => {
+  await app.failRequests(/\/portrait$/);
+
+  await openBuilder(app);
+
+  await expect(getPreview(page).getByTestId('avatar')).toHaveText('PH');
+});

@@ -37,6 +37,7 @@ export function useDraftGraphic({ draft, profile, config }) {
       primitives: layOutGraphic(input),
       altText: getAltText(input),
       imageUris: { portrait: portraitUri, logo: logoUri },
+      avatar: { initials: profile.initials, partyColour: profile.partyColour },
     };
   }, [draft, profile, claims, config, logo, portraitUri, logoUri]);
 

@@ -1,9 +1,10 @@
 import { Image } from 'expo-image';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect, Text as SvgText } from 'react-native-svg';
 import { FONTS, PAGE_HEIGHT, PAGE_WIDTH } from '../../../common/graphic/page';
 import { WATERMARK_COLOUR } from '../../../common/graphic/themes';
+import { Avatar } from '../Avatar';
 import { GraphicFrame } from './GraphicFrame';
 
 /** Memoised because a change of one option leaves most shapes as they were. */
@@ -46,11 +47,47 @@ function Watermark() {
 }
 
 /**
- * Draws `graphic`, which is `{ primitives, imageUris, altText }`, at `width` points. Images use
- * expo-image rather than SVG, because its disk cache holds the portrait for offline use.
+ * Uses expo-image rather than SVG, because its disk cache holds the portrait for offline use.
+ * The initials of `avatar` replace an image that fails to load.
  */
+function GraphicImage({
+  image: { name, x, y, width, height, radius },
+  uri,
+  avatar,
+  scale,
+  onLoad,
+}) {
+  const [failedUri, setFailedUri] = useState(null);
+  const position = { position: 'absolute', left: x * scale, top: y * scale };
+  if (avatar && failedUri === uri) {
+    return (
+      <View style={position}>
+        <Avatar member={avatar} size={width * scale} />
+      </View>
+    );
+  }
+  return (
+    <Image
+      testID={`graphic-${name}`}
+      source={uri}
+      recyclingKey={uri}
+      contentFit="fill"
+      cachePolicy="memory-disk"
+      onLoad={onLoad}
+      onError={() => setFailedUri(uri)}
+      style={{
+        ...position,
+        width: width * scale,
+        height: height * scale,
+        borderRadius: radius * scale,
+      }}
+    />
+  );
+}
+
+/** Draws `graphic`, which is `{ primitives, imageUris, avatar, altText }`, at `width` points. */
 export function GraphicView({ graphic, width, hasWatermark, onImageLoad, ref }) {
-  const { primitives, imageUris, altText } = graphic;
+  const { primitives, imageUris, avatar, altText } = graphic;
   const scale = width / PAGE_WIDTH;
   const shapes = primitives.filter(({ type }) => type !== 'image');
   const images = primitives.filter(({ type }) => type === 'image');
@@ -65,23 +102,14 @@ export function GraphicView({ graphic, width, hasWatermark, onImageLoad, ref }) 
           ))}
           {hasWatermark && <Watermark />}
         </Svg>
-        {images.map(({ name, x, y, width: imageWidth, height, radius }) => (
-          <Image
-            key={name}
-            testID={`graphic-${name}`}
-            source={imageUris[name]}
-            recyclingKey={imageUris[name]}
-            contentFit="fill"
-            cachePolicy="memory-disk"
-            onLoad={() => onImageLoad?.(name)}
-            style={{
-              position: 'absolute',
-              left: x * scale,
-              top: y * scale,
-              width: imageWidth * scale,
-              height: height * scale,
-              borderRadius: radius * scale,
-            }}
+        {images.map((image) => (
+          <GraphicImage
+            key={image.name}
+            image={image}
+            uri={imageUris[image.name]}
+            avatar={image.name === 'portrait' ? avatar : null}
+            scale={scale}
+            onLoad={() => onImageLoad?.(image.name)}
           />
         ))}
       </View>
