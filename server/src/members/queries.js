@@ -1,4 +1,4 @@
-import { CATEGORIES } from '../../../common/categories.js';
+import { CATEGORIES, MEASURES } from '../../../common/categories.js';
 import { selectRows } from '../database/selectRows.js';
 import { NotFoundError } from '../http/errors.js';
 import { getIpsaUrl, getParliamentUrl } from '../sources/links.js';
@@ -6,9 +6,46 @@ import { getAnnualTotalsDueDate, getYear } from '../years/queries.js';
 import { findMeasure, pickByMeasure } from './measures.js';
 import { MEMBER_SUMMARY_COLUMNS_SQL, toMemberSummary } from './memberSummary.js';
 
+const PROFILE_MEMBER_SQL = `
+  SELECT ${MEMBER_SUMMARY_COLUMNS_SQL}, constituency, is_member AS "isMember", periods,
+    is_part_year AS "isPartYear", left_during_year AS "leftDuringYear",
+    has_claim_rows AS "hasClaimRows", members.name AS "latestName", is_current AS "isCurrent",
+    service_periods AS "servicePeriods", party_history -> -1 ->> 'name' AS "latestParty",
+    (SELECT constituency_name FROM memberships WHERE member_id = $memberId AND to_date IS NULL
+     LIMIT 1) AS "currentConstituency",
+    ARRAY(
+      SELECT year_id FROM member_years WHERE member_id = $memberId AND is_member
+      ORDER BY year_id DESC
+    ) AS "memberYearIds"
+  FROM member_years JOIN members ON members.id = member_id
+  WHERE member_id = $memberId AND year_id = $yearId`;
+
+/** One row for each of $measures, in the shape of the API's CategoryTotal. */
+const PROFILE_MEASURES_SQL = `
+  SELECT measures.measure, amount_pence AS "amountPence", national_rank AS "nationalRank",
+    tie_count AS "tieCount", coalesce(ranked_member_count, 0) AS "rankedMemberCount",
+    median_pence AS "typicalPence", coalesce(median_member_count, 0) AS "typicalMemberCount",
+    coalesce(budget_state, 'not_published') AS "budgetState", budget_pence AS "budgetPence",
+    budget_reason AS "budgetReason", claim_sums.*
+  FROM unnest($measures::text[]) AS measures (measure)
+  LEFT JOIN member_totals AS totals
+    ON totals.measure = measures.measure AND totals.year_id = $yearId AND member_id = $memberId
+  LEFT JOIN year_statistics AS statistics
+    ON statistics.measure = measures.measure AND statistics.year_id = $yearId
+  CROSS JOIN LATERAL (
+    SELECT count(*) AS "itemisedClaimCount", coalesce(sum(amount_pence), 0) AS "itemisedClaimsPence"
+    FROM claims
+    WHERE year_id = $yearId AND member_id = $memberId AND category = measures.measure
+      AND NOT is_aggregate
+  ) AS claim_sums`;
+
+function createMemberNotFoundError() {
+  return new NotFoundError('member_not_found', 'No member has this id.');
+}
+
 export async function getMember(database, { memberId, transaction }) {
   const member = await database.models.Member.findByPk(memberId, { raw: true, transaction });
-  if (!member) throw new NotFoundError('member_not_found', 'No member has this id.');
+  if (!member) throw createMemberNotFoundError();
   return member;
 }
 
@@ -36,95 +73,53 @@ async function findOtherSeatHolder(database, { memberId, constituency, transacti
   return holder ? toMemberSummary(holder) : null;
 }
 
-async function findCurrentSeat(database, { member, transaction }) {
-  const membership = await database.models.Membership.findOne({
-    where: { memberId: member.id, toDate: null },
-    raw: true,
-    transaction,
-  });
-  if (!membership) return null;
-  return { constituency: membership.constituencyName, party: member.partyHistory.at(-1).name };
+function toCategoryTotal({ measure, ...figures }) {
+  return { category: measure, ...figures };
 }
 
-function sumItemisedClaimsByCategory(database, { memberId, yearId, transaction }) {
-  return selectRows(
-    database,
-    `SELECT category AS measure, count(*) AS "claimCount", sum(amount_pence) AS "amountPence"
-     FROM claims
-     WHERE year_id = $yearId AND member_id = $memberId AND NOT is_aggregate
-     GROUP BY category`,
-    { bind: { memberId, yearId }, transaction },
-  );
-}
-
-function toCategoryTotal(category, { totals, statistics, claimSums }) {
-  const total = findMeasure(totals, category);
-  const statistic = findMeasure(statistics, category);
-  const claimSum = findMeasure(claimSums, category);
-  return {
-    category,
-    amountPence: total?.amountPence ?? null,
-    nationalRank: total?.nationalRank ?? null,
-    tieCount: total?.tieCount ?? null,
-    rankedMemberCount: statistic?.rankedMemberCount ?? 0,
-    typicalPence: statistic?.medianPence ?? null,
-    typicalMemberCount: statistic?.medianMemberCount ?? 0,
-    budgetState: total?.budgetState ?? 'not_published',
-    budgetPence: total?.budgetPence ?? null,
-    budgetReason: total?.budgetReason ?? null,
-    itemisedClaimCount: claimSum?.claimCount ?? 0,
-    itemisedClaimsPence: claimSum?.amountPence ?? 0,
-  };
-}
-
-/** Returns the body of GET /members/{memberId}. */
+/** Returns the body of GET /members/{memberId}. Every member has a MemberYear row in every year. */
 export async function getMemberProfile(database, { memberId, yearId, transaction }) {
-  const { MemberTotal, MemberYear, YearStatistic } = database.models;
-  const findRows = (model, where, order) => model.findAll({ where, order, raw: true, transaction });
-
   const year = await getYear(database, { yearId, transaction });
-  const member = await getMember(database, { memberId, transaction });
-  const memberYears = await findRows(MemberYear, { memberId }, [['yearId', 'DESC']]);
-  const memberYear = memberYears.find((row) => row.yearId === year.id);
-  const key = { memberId, yearId: year.id };
-  const totals = await findRows(MemberTotal, key);
-  const statistics = await findRows(YearStatistic, { yearId: year.id });
-  const claimSums = await sumItemisedClaimsByCategory(database, { ...key, transaction });
+  const queryOptions = { bind: { memberId, yearId: year.id, measures: MEASURES }, transaction };
+  const [member] = await selectRows(database, PROFILE_MEMBER_SQL, queryOptions);
+  if (!member) throw createMemberNotFoundError();
+  const measures = await selectRows(database, PROFILE_MEASURES_SQL, queryOptions);
 
-  const { memberId: id, ...summary } = toMemberSummary(memberYear);
-  const total = findMeasure(totals, 'total');
-  const totalStatistic = findMeasure(statistics, 'total');
-  const { constituency } = memberYear;
+  const { memberId: id, ...summary } = toMemberSummary(member);
+  const { constituency, currentConstituency } = member;
+  const total = findMeasure(measures, 'total');
+  const categories = CATEGORIES.map((category) => toCategoryTotal(findMeasure(measures, category)));
 
   return {
     id,
     ...summary,
-    sourceUrl: getIpsaUrl(id, member.name),
+    sourceUrl: getIpsaUrl(id, member.latestName),
     parliamentUrl: getParliamentUrl(id, 'career'),
     servicePeriods: member.servicePeriods,
     isCurrentMember: member.isCurrent,
-    currentSeat: await findCurrentSeat(database, { member, transaction }),
+    currentSeat: currentConstituency && {
+      constituency: currentConstituency,
+      party: member.latestParty,
+    },
     currentMember: await findOtherSeatHolder(database, { memberId, constituency, transaction }),
     yearId: year.id,
     hasAnnualTotals: year.hasAnnualTotals,
     releaseDate: year.releaseDate,
     annualTotalsDueDate: getAnnualTotalsDueDate(year),
-    isMember: memberYear.isMember,
-    memberYearIds: memberYears.filter((row) => row.isMember).map((row) => row.yearId),
-    periods: memberYear.periods,
-    isPartYear: memberYear.isPartYear,
-    leftDuringYear: memberYear.leftDuringYear,
-    totalPence: total?.amountPence ?? null,
-    totalRank: total?.nationalRank ?? null,
-    totalTieCount: total?.tieCount ?? null,
-    rankedMemberCount: totalStatistic?.rankedMemberCount ?? 0,
-    typicalTotalPence: totalStatistic?.medianPence ?? null,
-    fullYearMemberCount: totalStatistic?.medianMemberCount ?? 0,
-    categories: CATEGORIES.map((category) =>
-      toCategoryTotal(category, { totals, statistics, claimSums }),
-    ),
-    itemisedClaimCount: claimSums.reduce((count, row) => count + row.claimCount, 0),
-    hasClaimRows: memberYear.hasClaimRows,
+    isMember: member.isMember,
+    memberYearIds: member.memberYearIds,
+    periods: member.periods,
+    isPartYear: member.isPartYear,
+    leftDuringYear: member.leftDuringYear,
+    totalPence: total.amountPence,
+    totalRank: total.nationalRank,
+    totalTieCount: total.tieCount,
+    rankedMemberCount: total.rankedMemberCount,
+    typicalTotalPence: total.typicalPence,
+    fullYearMemberCount: total.typicalMemberCount,
+    categories,
+    itemisedClaimCount: categories.reduce((count, row) => count + row.itemisedClaimCount, 0),
+    hasClaimRows: member.hasClaimRows,
   };
 }
 
