@@ -5,9 +5,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const LABEL_TONES = { primary: 'onAction', secondary: 'link', text: 'link' };
+const LABEL_TONES = { primary: 'onAction', secondary: 'link', destructive: 'error', text: 'link' };
 
-/** A pill button. `variant` is `primary`, `secondary` (outlined) or `text`. */
+/** A pill button. `variant` is `primary`, `secondary` (outlined), `destructive` or `text`. */
 export function Button({ label, icon, variant = 'primary', isBusy, isDisabled, style, ...props }) {
   const styles = useStyles();
   const { colours } = useTheme();
@@ -54,6 +54,7 @@ const useStyles = createThemedStyles((colours) => ({
   },
   primary: { backgroundColor: colours.action },
   secondary: { borderColor: colours.link },
+  destructive: { borderColor: colours.error },
   text: { minHeight: sizes.touchTarget, paddingHorizontal: 0 },
   disabled: { backgroundColor: colours.border, borderColor: 'transparent' },
   label: { flexShrink: 1, fontSize: 15 },

@@ -13,6 +13,7 @@ export function Chip({
   icon,
   trailingIcon,
   isSelected = false,
+  maxTextScale = 2,
   style,
   ...props
 }) {
@@ -27,7 +28,13 @@ export function Chip({
       {...props}
     >
       {icon && <Icon name={icon} size={17} tone={tone} />}
-      <Text variant="label" tone={tone} numberOfLines={1} style={styles.text}>
+      <Text
+        variant="label"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxTextScale}
+        style={styles.text}
+      >
         {text}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={15} tone={tone} />}

@@ -32,6 +32,8 @@ export function YearPicker({ yearId, onSelect, description, isYearOffered = () =
       <Chip
         text={yearId ?? 'Year'}
         label={yearId ? `Financial year ${yearId}` : 'Financial year'}
+        // The pill shares a row with the screen title.
+        maxTextScale={1.4}
         icon="calendar-outline"
         trailingIcon="chevron-down"
         onPress={openSheet}

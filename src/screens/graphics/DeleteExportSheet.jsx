@@ -19,7 +19,12 @@ export function DeleteExportSheet({ storedExport, onClose }) {
       isVisible={storedExport !== null}
       onClose={onClose}
     >
-      <Button label="Delete export" icon="trash-outline" onPress={confirmDeletion} />
+      <Button
+        variant="destructive"
+        label="Delete export"
+        icon="trash-outline"
+        onPress={confirmDeletion}
+      />
       <Button variant="text" label="Keep it" onPress={onClose} />
     </Sheet>
   );

@@ -5,12 +5,15 @@ import { PartyDot } from '../../components/PartyDot';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
 
+const LONG_NAME_LENGTH = 24;
+
 export function ProfileHeader({ profile }) {
+  const isLongName = profile.name.length > LONG_NAME_LENGTH;
   return (
     <View style={styles.header}>
       <Avatar member={profile} size={78} />
       <View style={styles.details}>
-        <Text role="heading" variant="subtitle">
+        <Text role="heading" variant={isLongName ? 'heading' : 'subtitle'}>
           {profile.name}
         </Text>
         <Text variant="label">{profile.constituency}</Text>
@@ -29,7 +32,7 @@ export function ProfileHeader({ profile }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 14, marginBottom: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: 14, marginBottom: spacing.xs },
   details: { flex: 1 },
   party: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });
