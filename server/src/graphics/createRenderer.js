@@ -24,6 +24,8 @@ export function createRenderer({
     filename: new URL('./renderWorker.js', import.meta.url).href,
     minThreads: threadCount,
     maxThreads: threadCount,
+    // On Linux, the scheduler then prefers requests and PostgreSQL to a render.
+    niceIncrement: 10,
   });
   // The queue is outside the pool so that waiting does not count towards `timeoutMs`. Otherwise an
   // overload would terminate every thread just after its render started, and none would finish.
