@@ -20,7 +20,7 @@ async function reportProbeResult(response) {
 export function subscribeToConnectivity(healthUrl) {
   NetInfo.configure({
     reachabilityUrl: healthUrl,
-    reachabilityMethod: 'GET',
+    reachabilityMethod: 'HEAD',
     reachabilityTest: reportProbeResult,
     reachabilityRequestTimeout: 8000,
     useNativeReachability: false,
