@@ -57,7 +57,8 @@ captureState('builder-claim-withdrawn', async ({ app, page }) => {
   await openBuilder(app);
   await chooseClaims(page, 1);
   await app.press('Done');
-  await app.getText('1 claim is no longer published').scrollIntoViewIfNeeded();
+  await openBuilder(app);
+  await expect(app.getText('1 claim is no longer published')).toBeInViewport();
 });
 
 captureState('builder-no-claims', async ({ app, page }) => {
